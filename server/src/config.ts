@@ -1,0 +1,7 @@
+export type Config = {
+  databaseUrl: string;
+  publicUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  authSecret: string;
+};
