@@ -1,0 +1,3 @@
+import type { dangerousGoods as english } from '../en/dangerousGoods';
+
+export const dangerousGoods: typeof english = {};

@@ -1,0 +1,12 @@
+export { common } from './common';
+export { signIn } from './signIn';
+export { fleet } from './fleet';
+export { shipments } from './shipments';
+export { wizard } from './wizard';
+export { signature } from './signature';
+export { dangerousGoods } from './dangerousGoods';
+export { stops } from './stops';
+export { postal } from './postal';
+export { settings } from './settings';
+export { paywall } from './paywall';
+export { legal } from './legal';

@@ -1,0 +1,3 @@
+import type { postal as english } from '../en/postal';
+
+export const postal: typeof english = {};

@@ -1,0 +1,64 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type {
+  DraftShipment,
+  EventInput,
+  Fleet,
+  FleetDefaults,
+  FleetRecordInput,
+  IssuedShipment,
+  Plan,
+  Shipment,
+  ShipmentContent,
+} from '@/domain/types';
+import type { ShipmentSummary } from '@/domain/summary';
+
+export type AccountState = {
+  accountId: string;
+  email: string;
+  plan: Plan;
+  /** The last synced `freeUsed` plus this phone's unacknowledged issues. */
+  usedCount: number;
+  fleet: Fleet;
+  /** Newest first. It starts with the newest rows and grows until `isHistoryLoaded`. */
+  summaries: ShipmentSummary[];
+  isHistoryLoaded: boolean;
+  /** True until this phone has downloaded the account's changes once. */
+  isRestoring: boolean;
+  /** False after a request failed to reach the server, until one succeeds. */
+  isServerReachable: boolean;
+  /** Shipments and fleet records that the server has not acknowledged. */
+  pendingUploadCount: number;
+  /** Stored records that failed validation. They stay in storage. */
+  unreadableRecordCount: number;
+  /** True after a write to the phone's storage failed, until one succeeds. */
+  hasStorageFailure: boolean;
+};
+
+export type IssueResult =
+  { status: 'issued'; shipment: IssuedShipment } | { status: 'quotaExceeded' };
+
+/**
+ * The signed-in account on this phone. Each write resolves once it is in local storage and never
+ * waits for the upload. A failed write rejects and leaves the previous state.
+ */
+export type Account = {
+  store: StoreApi<AccountState>;
+  loadShipment(id: string): Promise<Shipment | undefined>;
+  /** Returns the newest issued shipments, newest first. */
+  loadRecentShipments(limit: number): Promise<IssuedShipment[]>;
+  /** Sets `updatedAt`. A draft that was already issued is not saved again. */
+  saveDraft(draft: DraftShipment): Promise<void>;
+  deleteDraft(id: string): Promise<void>;
+  /** Idempotent per `content.draftId`. Cancels `content.correctsShipmentId` afterwards. */
+  issueShipment(content: ShipmentContent): Promise<IssueResult>;
+  /** Adds a version with both PDFs. Rejects unless the shipment's status is `issued`. */
+  appendEvent(shipmentId: string, event: EventInput): Promise<void>;
+  /** Returns the PDF's relative path, downloading the file if this phone lacks it. */
+  getPdfPath(shipmentId: string, pdfKey: string): Promise<string>;
+  dismissConflict(shipmentId: string): Promise<void>;
+  saveFleetRecord(record: FleetRecordInput): Promise<void>;
+  deleteFleetRecord(id: string): Promise<void>;
+  savePhoneDefaults(defaults: FleetDefaults): Promise<void>;
+  /** Uploads and downloads now, whatever the retry schedule. Never rejects. */
+  syncNow(): Promise<void>;
+};
