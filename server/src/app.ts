@@ -4,9 +4,8 @@ import type { Pool } from 'pg';
 import { requireSession } from './auth/sessions.ts';
 import type { Config } from './config.ts';
 import { handleError } from './plugins/error-handler.ts';
+import { recordSchemas } from './sync/record-schemas.ts';
 import { publicRoutes, signedInRoutes } from './routes.ts';
-import { FleetRecord } from './fleet/record-schemas.ts';
-import { DraftShipment, IssuedShipment } from './shipments/record-schemas.ts';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -21,9 +20,7 @@ export async function buildApp(options: { config: Config; pool: Pool }): Promise
   app.decorate('pool', options.pool);
   app.decorateRequest('session');
   app.setErrorHandler(handleError);
-  for (const [$id, schema] of Object.entries({ DraftShipment, IssuedShipment, FleetRecord })) {
-    app.addSchema({ ...schema, $id });
-  }
+  for (const [$id, schema] of Object.entries(recordSchemas)) app.addSchema({ ...schema, $id });
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Arriero', version: '1.0.0' } },
     refResolver: { buildLocalReference: (schema) => String(schema.$id) },

@@ -1,5 +1,27 @@
-import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { accountRoutes } from './account/routes.ts';
+import { adrRoutes } from './adr/routes.ts';
+import { sessionRoutes, signInRoutes } from './auth/routes.ts';
+import { billingRoutes } from './billing/routes.ts';
+import { exportRoutes } from './export/routes.ts';
+import { fleetRoutes } from './fleet/routes.ts';
+import { healthRoutes } from './health/routes.ts';
+import { postalRoutes } from './postal/routes.ts';
+import { shipmentRoutes } from './shipments/routes.ts';
+import { stopRoutes } from './stops/routes.ts';
+import { syncRoutes } from './sync/routes.ts';
+import { verificationRoutes } from './verification/routes.ts';
 
-export const publicRoutes: FastifyPluginAsyncTypebox[] = [];
+export const publicRoutes = [healthRoutes, signInRoutes, verificationRoutes];
 
-export const signedInRoutes: FastifyPluginAsyncTypebox[] = [];
+export const signedInRoutes = [
+  sessionRoutes,
+  accountRoutes,
+  billingRoutes,
+  shipmentRoutes,
+  fleetRoutes,
+  syncRoutes,
+  exportRoutes,
+  adrRoutes,
+  postalRoutes,
+  stopRoutes,
+];

@@ -1,0 +1,5 @@
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+
+export const signInRoutes: FastifyPluginAsyncTypebox = async () => {};
+
+export const sessionRoutes: FastifyPluginAsyncTypebox = async () => {};
