@@ -1,0 +1,2 @@
+export { createChromiumPrinter, type ChromiumPrinter } from './chromium-printer';
+export { findChromiumExecutable } from './find-chromium';
