@@ -12,8 +12,12 @@ export const RequiredText = Type.String({
   pattern: STORABLE_TEXT_PATTERN,
 });
 export const Uuid = Type.String({ pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' });
-export const DateTime = Type.String({ format: 'date-time' });
-export const CalendarDate = Type.String({ format: 'date' });
+/** The pattern excludes what RFC 3339 allows and Date cannot parse, such as a leap second. */
+export const DateTime = Type.String({
+  format: 'date-time',
+  pattern: '^[12][0-9-]{9}T[0-9:]{6}[0-5][0-9](\\.[0-9]{1,9})?(Z|[+-][0-9]{2}:[0-9]{2})$',
+});
+export const CalendarDate = Type.String({ format: 'date', pattern: '^[12]' });
 export const CountryCode = Type.String({ pattern: '^[A-Z]{2}$' });
 
 export function createEnum<const Values extends string[]>(values: readonly [...Values]) {
@@ -30,3 +34,8 @@ export const ErrorBody = Type.Object({
   message: Type.String(),
   field: Type.Optional(Type.String()),
 });
+
+/** Describes a binary request or response body. */
+export function createFileContent(mediaType: string) {
+  return { content: { [mediaType]: { schema: Type.Unknown() } } };
+}

@@ -1,3 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-
-export const exportRoutes: FastifyPluginAsyncTypebox = async () => {};
+import * as schemas from './route-schemas.ts';
+export const exportRoutes: FastifyPluginAsyncTypebox = async (app) => {
+  app.get('/me/export', { schema: schemas.getExportSchema }, (_request, reply) =>
+    reply.callNotFound(),
+  );
+};

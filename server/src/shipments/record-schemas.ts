@@ -12,7 +12,7 @@ import {
 
 const MAX_GOODS_LINES = 200;
 const MAX_COMPANIONS = 8;
-const MAX_EVENTS = 100;
+export const MAX_EVENTS = 100;
 
 const PositiveNumber = Type.Number({ exclusiveMinimum: 0, maximum: 1e9 });
 export const PdfKey = Type.String({ pattern: '^[0-9a-f]{64}$' });
