@@ -26,3 +26,8 @@ export function formatTaxId(typedTaxId: string, countryCode: string): string {
 export function isValidTaxId(typedTaxId: string, countryCode: string): boolean {
   return countryCode !== 'ES' || validateSpanishTaxId(formatTaxId(typedTaxId, countryCode)).isValid;
 }
+
+/** True for a formatted plate of the current or the provincial Spanish series. */
+export function isSpanishPlate(plate: string): boolean {
+  return /^((R )?\d{4} [A-Z]{3}|[A-Z]{1,2}[ -]\d{4}[ -][A-Z]{1,2})$/.test(plate);
+}

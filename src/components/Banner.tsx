@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { useColors } from '@/contexts/settings';
+import { radius, spacing, type Tone } from '@/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { HStack, VStack } from './Stack';
+import { Text } from './Text';
+
+const DEFAULT_ICONS = {
+  neutral: 'information-circle',
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  error: 'alert-circle',
+  warning: 'warning',
+} as const;
+
+export type BannerProps = {
+  tone: Tone;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  action?: { label: string; onPress(): void; isLoading?: boolean };
+};
+
+export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], action }: BannerProps) {
+  const colors = useColors();
+  return (
+    <VStack role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }]}>
+      <HStack gap={10} style={styles.top}>
+        <Icon name={icon} size={20} color={tone} />
+        <VStack gap={2} style={styles.texts}>
+          <Text variant="labelStrong" color={tone}>
+            {title}
+          </Text>
+          {message ? (
+            <Text variant="label" color={tone}>
+              {message}
+            </Text>
+          ) : null}
+        </VStack>
+      </HStack>
+      {action && <Button variant="inset" isCompact {...action} />}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radius.card, padding: 14 },
+  top: { alignItems: 'flex-start' },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { useColors } from '@/contexts/settings';
+import { radius, type ColorName } from '@/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Decorative: the control around it carries the label. */
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}) {
+  const colors = useColors();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}
+
+export function IconCircle({ name, size = 44 }: { name: IconName; size?: number }) {
+  const colors = useColors();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radius.pill,
+        backgroundColor: colors.surfaceRaised,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon name={name} size={size * 0.48} />
+    </View>
+  );
+}

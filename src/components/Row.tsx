@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useColors } from '@/contexts/settings';
+import { sizes, spacing, type ColorName } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type RowProps = {
+  /** Muted text above the title. */
+  label?: string;
+  title?: string;
+  /** Muted text under the title. */
+  subtitle?: string;
+  /** Muted text at the trailing edge. */
+  value?: string;
+  /** Shown in place of, or under, the title. */
+  children?: ReactNode;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Not a control, if the row has `onPress`. */
+  trailing?: ReactNode;
+  color?: ColorName;
+  isStrong?: boolean;
+  hasChevron?: boolean;
+  /** Makes the row one choice of several. */
+  isChecked?: boolean;
+  onPress?(): void;
+};
+
+/** One line of a `Card`. With `onPress` it is a button and has a chevron. */
+export function Row({
+  label,
+  title,
+  subtitle,
+  value,
+  children,
+  icon,
+  leading,
+  trailing,
+  color,
+  isStrong,
+  isChecked,
+  onPress,
+  hasChevron = Boolean(onPress) && isChecked === undefined,
+}: RowProps) {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={color} /> : leading}
+      <View style={styles.texts}>
+        {label ? (
+          <Text variant="label" color="textSecondary">
+            {label}
+          </Text>
+        ) : null}
+        {title ? (
+          <Text variant={isStrong ? 'bodyStrong' : 'body'} color={color}>
+            {title}
+          </Text>
+        ) : null}
+        {children}
+        {subtitle ? (
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="textSecondary" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {isChecked && <Icon name="checkmark" />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export function AddRow({ title, onPress }: { title: string; onPress(): void }) {
+  return (
+    <Row icon="add-circle-outline" title={title} isStrong hasChevron={false} onPress={onPress} />
+  );
+}
+
+type SwitchRowProps = Pick<RowProps, 'subtitle' | 'icon'> & {
+  title: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+};
+
+/** The whole row toggles, because the switch alone is smaller than a touch target. */
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const colors = useColors();
+  const decorativeSwitch = (
+    <View aria-hidden style={styles.switch}>
+      <Switch
+        value={isOn}
+        trackColor={{ true: colors.text, false: colors.border }}
+        thumbColor={isOn ? colors.background : colors.textSecondary}
+      />
+    </View>
+  );
+  return (
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+    >
+      <Row {...rowProps} trailing={decorativeSwitch} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  switch: { pointerEvents: 'none' },
+});
