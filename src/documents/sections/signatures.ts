@@ -1,0 +1,59 @@
+import { getDelivery } from '@/domain/lifecycle';
+import { formatDateTime } from '@/domain/time';
+import type { PrintableShipment, Signature } from '@/domain/types';
+import { html, type Html } from '../html';
+import { renderLines } from './layout';
+
+/** Law 2.7. */
+export const ELECTRONIC_FORM_CLAUSE =
+  'Al firmar, las partes acuerdan emitir esta carta de porte en forma electrónica. Se emite en PDF ' +
+  'y se firma con el trazo de cada firmante en la pantalla del transportista. Su contenido no se ' +
+  'altera: cada cambio de vehículo, la entrega o la anulación genera una versión nueva, numerada y ' +
+  'fechada, y las anteriores se conservan. La entrega se confirma con la firma del destinatario. ' +
+  'El código QR permite comprobar el estado y la versión vigentes.';
+
+/** Law 2.8. The signature screen shows the notice before signing; this is the signers' copy. */
+export const PRIVACY_CLAUSE =
+  'Protección de datos: el transportista es responsable de los nombres y firmas de este documento, ' +
+  'que trata para acreditar el contrato de transporte y cumplir sus obligaciones legales. Los ' +
+  'derechos de acceso, rectificación y supresión se ejercen en su dirección, y se puede reclamar ' +
+  'ante la Agencia Española de Protección de Datos.';
+
+function getSignature(shipment: PrintableShipment, role: Signature['role']) {
+  return role === 'recipient'
+    ? getDelivery(shipment)?.signature
+    : shipment.signatures.find((signature) => signature.role === role);
+}
+
+/** Prints the drawing, the signer and the time, or an empty area until `role` has signed. */
+export function renderSignature(shipment: PrintableShipment, role: Signature['role']): Html {
+  const signature = getSignature(shipment, role);
+  if (!signature) {
+    return html`<div class="signature-area"></div>
+      <p class="muted">Sin firmar</p>`;
+  }
+
+  const { sender, carrier, recipient, timeZone } = shipment;
+  const party = { sender, driver: carrier, recipient }[role];
+  const { svgPath, signerName, signedAt, onBehalfOfReason } = signature;
+  return html`<svg class="signature-area signature-image" width="210" viewBox="0 0 600 200">
+      <path d="${svgPath}" />
+    </svg>
+    ${renderLines(
+      html`<b>${signerName}</b>`,
+      onBehalfOfReason && `Por cuenta de ${party.name}. Motivo: ${onBehalfOfReason}`,
+      `Firmado el ${formatDateTime(signedAt, timeZone)}`,
+    )}`;
+}
+
+/** Prints the recipient's reservations or note. It is empty before the delivery. */
+export function renderDeliveryNote(shipment: PrintableShipment): Html | undefined {
+  const delivery = getDelivery(shipment);
+  if (!delivery) return undefined;
+  const deliveredAt = formatDateTime(delivery.deliveredAt, shipment.timeZone);
+  return renderLines(
+    html`Recibida el ${deliveredAt}
+    ${delivery.hasReservations ? html`<b>con reservas</b>` : 'sin reservas'}`,
+    delivery.deliveryNote,
+  );
+}
