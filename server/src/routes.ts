@@ -1,6 +1,7 @@
 import { accountRoutes } from './account/routes.ts';
 import { adrRoutes } from './adr/routes.ts';
-import { sessionRoutes, signInRoutes } from './auth/routes.ts';
+import { associationRoutes } from './auth/association-routes.ts';
+import { sessionRoutes } from './auth/routes.ts';
 import { billingRoutes } from './billing/routes.ts';
 import { exportRoutes } from './export/routes.ts';
 import { fleetRoutes } from './fleet/routes.ts';
@@ -11,7 +12,7 @@ import { stopRoutes } from './stops/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 import { verificationRoutes } from './verification/routes.ts';
 
-export const publicRoutes = [healthRoutes, signInRoutes, verificationRoutes];
+export const publicRoutes = [healthRoutes, associationRoutes, verificationRoutes];
 
 export const signedInRoutes = [
   sessionRoutes,
