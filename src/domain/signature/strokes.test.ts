@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fitStrokes, isSignature, toSignaturePath, type Stroke } from './strokes';
 
 const toStroke = (...pairs: [number, number][]): Stroke => pairs.map(([x, y]) => ({ x, y }));
