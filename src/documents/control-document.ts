@@ -1,6 +1,6 @@
 import { formatDate } from '@/domain/time';
 import type { PrintableShipment } from '@/domain/types';
-import { html } from './html';
+import { html, type Content } from './html';
 import { CONTROL_CSS } from './national-styles';
 import { renderPage } from './page';
 import { getPublicContent } from './public-content';
@@ -9,6 +9,19 @@ import { renderHeader } from './sections/header';
 import { renderChanges, renderPlate } from './sections/history';
 import { renderColumns, renderSection } from './sections/layout';
 import { renderCarrier, renderParty, renderPlace } from './sections/parties';
+
+const MAX_HALF_WIDTH_TEXT_LENGTH = 160;
+
+function renderRemarks({
+  specialPermitNumber = 'No procede',
+  observations = 'Sin observaciones',
+}: PrintableShipment): Content {
+  const sections = [
+    renderSection('Autorización especial de circulación', specialPermitNumber),
+    renderSection('Observaciones', observations),
+  ];
+  return observations.length > MAX_HALF_WIDTH_TEXT_LENGTH ? sections : renderColumns(...sections);
+}
 
 export function renderControlDocument(privateShipment: PrintableShipment): string {
   const shipment = getPublicContent(privateShipment);
@@ -42,13 +55,7 @@ export function renderControlDocument(privateShipment: PrintableShipment): strin
       ),
     ),
     renderGoods(shipment),
-    renderColumns(
-      renderSection(
-        'Autorización especial de circulación',
-        shipment.specialPermitNumber ?? 'No procede',
-      ),
-      renderSection('Observaciones', shipment.observations ?? 'Sin observaciones'),
-    ),
+    renderRemarks(shipment),
     changes.length > 0 && renderSection('Modificaciones', changes),
   ];
   return renderPage(CONTROL_CSS, html`${body}`);

@@ -2,11 +2,20 @@ import { HOME_COUNTRY_CODE, getCountryName } from '@/domain/countries';
 import { getStatus } from '@/domain/lifecycle';
 import { formatNumber, formatWeight } from '@/domain/number-format';
 import { joinParts } from '@/domain/text';
-import type { GoodsLine, Person, Place, PrintableShipment } from '@/domain/types';
-import { common } from '@/lang/es/common';
+import type { GoodsLine, Language, Party, Person, Place, PrintableShipment } from '@/domain/types';
+import { common as english } from '@/lang/en/common';
+import { common as spanish } from '@/lang/es/common';
 
+type Scope = PrintableShipment['scope'];
+
+const PACKAGING_NAMES = { es: spanish.packaging, en: english.packaging };
 const STATUS_NAMES = { issued: 'Emitido', delivered: 'Entregado', cancelled: 'ANULADO' };
-const UNIT_SYMBOLS = { l: 'l', m3: 'm³', units: 'uds.' };
+// The symbol "l" looks like "I" in Inter.
+const UNIT_NAMES = {
+  l: { one: 'litro', other: 'litros' },
+  m3: { one: 'm³', other: 'm³' },
+  units: { one: 'unidad', other: 'unidades' },
+};
 const PAYER_NAMES = {
   contractualShipper: 'el cargador contractual',
   sender: 'el remitente',
@@ -21,24 +30,40 @@ export function formatTaxId(taxId: string, countryCode: string): string {
   return taxId && `${countryCode === HOME_COUNTRY_CODE ? 'NIF' : 'Id. fiscal'} ${taxId}`;
 }
 
-/** A national document names a country only when it is not Spain, as for a foreign agency. */
-export function formatCountry(countryCode: string, scope: PrintableShipment['scope']): string {
-  return scope === 'national' && countryCode === HOME_COUNTRY_CODE
-    ? ''
-    : getCountryName(countryCode, 'es');
+/** A national document leaves out Spain. An international one adds the code, for foreign readers. */
+export function formatCountry(countryCode: string, scope: Scope): string {
+  const name = getCountryName(countryCode, 'es');
+  if (scope === 'international') return `${name} (${countryCode})`;
+  return countryCode === HOME_COUNTRY_CODE ? '' : name;
 }
 
-export function formatAddress(place: Place, scope: PrintableShipment['scope']): string {
+export function formatAddress(place: Place, scope: Scope): string {
   const locality = joinParts([place.postalCode, place.town], ' ');
   return joinParts([place.address, locality, formatCountry(place.countryCode, scope)], ', ');
 }
 
-export function formatPerson({ name, idNumber }: Person): string {
-  return joinParts([name, idNumber && `(${idNumber})`], ' ');
+export function formatParty({ name, taxId, address }: Party, scope: Scope): string {
+  return joinParts(
+    [name, formatTaxId(taxId, address.countryCode), formatAddress(address, scope)],
+    ', ',
+  );
 }
 
-export function formatPackaging({ packagingType, packages }: GoodsLine): string {
-  return common.packaging[`${packagingType}_${packages === 1 ? 'one' : 'other'}`];
+export function formatPeople(people: Person[]): string {
+  return people
+    .map(({ name, idNumber }) => joinParts([name, idNumber && `(${idNumber})`], ' '))
+    .join(', ');
+}
+
+export function getPluralForm(count: number): 'one' | 'other' {
+  return count === 1 ? 'one' : 'other';
+}
+
+export function formatPackaging(
+  { packagingType, packages }: GoodsLine,
+  language: Language,
+): string {
+  return PACKAGING_NAMES[language][`${packagingType}_${getPluralForm(packages)}`];
 }
 
 /** An empty, uncleaned line has no quantity (ADR 5.4.1.1.6). */
@@ -46,9 +71,12 @@ export function formatLineWeight({ weightKg, adr }: GoodsLine): string {
   return weightKg === undefined || adr?.isEmptyUncleaned ? '' : formatWeight(weightKg, 'es');
 }
 
+export function formatQuantity({ amount, unit }: NonNullable<GoodsLine['otherQuantity']>): string {
+  return `${formatNumber(amount, 'es')} ${UNIT_NAMES[unit][getPluralForm(amount)]}`;
+}
+
 export function formatOtherQuantity({ otherQuantity, adr }: GoodsLine): string {
-  if (!otherQuantity || adr?.isEmptyUncleaned) return '';
-  return `${formatNumber(otherQuantity.amount, 'es')}\u00a0${UNIT_SYMBOLS[otherQuantity.unit]}`;
+  return !otherQuantity || adr?.isEmptyUncleaned ? '' : formatQuantity(otherQuantity);
 }
 
 export function formatEuros(amountEur: number): string {

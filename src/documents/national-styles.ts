@@ -33,15 +33,16 @@ export const CONTROL_CSS = `${SHARED_CSS}
 export const WAYBILL_CSS = `${SHARED_CSS}
   body { font-size: 12.5px; line-height: 1.3; }
   h1 { font-size: 31px; margin-bottom: 6px; }
-  .facts > div { margin-top: 10px; }
-  .facts b { font-size: 19px; }
+  .facts > div { margin-top: 8px; }
+  .facts b { font-size: 17px; }
   .lead { font-size: 15.5px; }
   .plate { font-size: 20px; }
   section { padding-top: 13px; }
   .heading { padding: 5px 0 3px; }
   .goods-row { padding: 3px 0; }
   .goods-total { padding-top: 4px; }
-  .signatures > .row > section + section { margin-left: 20px; }
+  .columns > .row > section + section { margin-left: 24px; }
+  .facts > div { margin-right: 26px; }
   .signature-area { height: 70px; }
   .clauses { font-size: 10px; }
 `;

@@ -1,7 +1,8 @@
+import { getDelivery } from '@/domain/lifecycle';
 import { joinParts } from '@/domain/text';
 import { formatCalendarDate, formatDate, formatDateTime } from '@/domain/time';
 import type { PrintableShipment } from '@/domain/types';
-import { formatEuros, formatPayer, formatPerson } from './format';
+import { formatEuros, formatPayer, formatPeople } from './format';
 import { html, type Html } from './html';
 import { WAYBILL_CSS } from './national-styles';
 import { renderPage } from './page';
@@ -11,12 +12,7 @@ import { renderHeader } from './sections/header';
 import { renderChanges, renderPlate } from './sections/history';
 import { renderColumns, renderLines, renderSection } from './sections/layout';
 import { renderCarrier, renderParty, renderPlace } from './sections/parties';
-import {
-  ELECTRONIC_FORM_CLAUSE,
-  PRIVACY_CLAUSE,
-  renderDeliveryNote,
-  renderSignature,
-} from './sections/signatures';
+import { ELECTRONIC_FORM_CLAUSE, PRIVACY_CLAUSE, renderSignature } from './sections/signatures';
 
 function renderDetail(label: string, value: string | undefined): Html | undefined {
   return value ? html`<p><span class="muted">${label}:</span> ${value}</p>` : undefined;
@@ -30,18 +26,26 @@ function renderPrice({ price }: PrintableShipment): Html {
     <p>${formatPayer(price.payer)}</p>`;
 }
 
-function renderCrew({ drivers, companions, specialPermitNumber }: PrintableShipment): Html {
+function renderVehicles(shipment: PrintableShipment): Html {
+  const { drivers, companions } = shipment;
   return html`${[
-    renderDetail(
-      drivers.length > 1 ? 'Conductores' : 'Conductor',
-      drivers.map(formatPerson).join(', '),
+    renderColumns(
+      renderSection('Vehículo', renderPlate(shipment, 'vehiclePlate')),
+      renderSection('Remolque o semirremolque', renderPlate(shipment, 'trailerPlate')),
     ),
-    renderDetail(
-      companions.length > 1 ? 'Acompañantes' : 'Acompañante',
-      companions.map(formatPerson).join(', '),
-    ),
-    renderDetail('Autorización especial de circulación', specialPermitNumber),
+    renderDetail(drivers.length > 1 ? 'Conductores' : 'Conductor', formatPeople(drivers)),
+    renderDetail(companions.length > 1 ? 'Acompañantes' : 'Acompañante', formatPeople(companions)),
+    renderDetail('Autorización especial de circulación', shipment.specialPermitNumber),
   ]}`;
+}
+
+function renderDeliveryNote(shipment: PrintableShipment): Html {
+  const delivery = getDelivery(shipment);
+  if (!delivery) return html`<p class="muted">Entrega no registrada</p>`;
+  return renderLines(
+    delivery.hasReservations ? html`<b>Recibida con reservas</b>` : 'Recibida sin reservas',
+    delivery.deliveryNote,
+  );
 }
 
 function renderRoute(shipment: PrintableShipment): Html {
@@ -66,14 +70,12 @@ function renderRoute(shipment: PrintableShipment): Html {
 
 function renderSignatures(shipment: PrintableShipment): Html {
   return html`<div class="keep">
-    <div class="columns signatures">
-      <div class="row">
-        ${renderSection('Firma del cargador o remitente', renderSignature(shipment, 'sender'))}
-        ${renderSection('Firma del transportista', renderSignature(shipment, 'driver'))}
-        ${renderSection('Firma del destinatario', renderSignature(shipment, 'recipient'))}
-      </div>
-    </div>
-    <section class="clauses muted">${renderLines(ELECTRONIC_FORM_CLAUSE, PRIVACY_CLAUSE)}</section>
+    ${renderColumns(
+      renderSection('Firma del cargador o remitente', renderSignature(shipment, 'sender')),
+      renderSection('Firma del transportista', renderSignature(shipment, 'driver')),
+      renderSection('Firma del destinatario', renderSignature(shipment, 'recipient')),
+    )}
+    <section class="clauses muted">${ELECTRONIC_FORM_CLAUSE} ${PRIVACY_CLAUSE}</section>
   </div>`;
 }
 
@@ -89,14 +91,11 @@ export function renderNationalWaybill(shipment: PrintableShipment): string {
         'Ley 15/2009, del contrato de transporte terrestre de mercancías',
         hasDangerousGoods && 'ADR 5.4.1 · RD 97/2014',
       ]),
-      date: { label: 'Fecha de emisión', value: formatDate(issuedAt, timeZone) },
-      extra: renderSection('Emisión y tripulación', [
-        renderDetail(
-          'Lugar y fecha de emisión',
-          `${origin.town}, ${formatDateTime(issuedAt, timeZone)}`,
-        ),
-        renderCrew(shipment),
-      ]),
+      date: {
+        label: 'Lugar y fecha de emisión',
+        value: `${origin.town}, ${formatDate(issuedAt, timeZone)}`,
+      },
+      extra: renderVehicles(shipment),
     }),
     renderColumns(
       renderSection('Cargador contractual', renderParty(shipment.contractualShipper, scope)),
@@ -107,28 +106,16 @@ export function renderNationalWaybill(shipment: PrintableShipment): string {
       renderSection('Destinatario', renderParty(shipment.recipient, scope)),
     ),
     renderRoute(shipment),
-    renderColumns(
-      renderSection('Matrícula del vehículo', renderPlate(shipment, 'vehiclePlate')),
-      renderSection(
-        'Matrícula del remolque o semirremolque',
-        renderPlate(shipment, 'trailerPlate'),
-      ),
-    ),
     renderGoods(shipment),
     renderExemption(shipment),
+    shipment.observations && renderSection('Observaciones', shipment.observations),
     renderColumns(
       renderSection('Precio del transporte', renderPrice(shipment)),
-      renderSection('Observaciones', shipment.observations ?? 'Sin observaciones'),
-    ),
-    renderColumns(
       renderSection(
-        'Reservas del transportista en la carga',
-        shipment.carrierReservations ?? 'Sin reservas',
+        'Reservas del transportista',
+        shipment.carrierReservations ?? 'Sin reservas en la carga',
       ),
-      renderSection(
-        'Reservas del destinatario en la entrega',
-        renderDeliveryNote(shipment) ?? html`<p class="muted">Entrega no registrada</p>`,
-      ),
+      renderSection('Reservas del destinatario', renderDeliveryNote(shipment)),
     ),
     changes.length > 0 && renderSection('Modificaciones', changes),
     renderSignatures(shipment),

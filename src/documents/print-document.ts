@@ -3,6 +3,7 @@ import { joinParts } from '@/domain/text';
 import { formatDateTime } from '@/domain/time';
 import type { DocumentKind, PrintableShipment } from '@/domain/types';
 import type { Printer } from '@/services';
+import { renderCmrWaybill } from './cmr/cmr-waybill';
 import { renderControlDocument } from './control-document';
 import { finishPdf } from './finish-pdf';
 import { formatStatus } from './format';
@@ -13,7 +14,7 @@ const PDF_DATE_RESOLUTION_MS = 1000;
 const TEMPLATES = {
   control: { name: 'Documento de control (DeCA)', render: renderControlDocument },
   national: { name: 'Carta de porte', render: renderNationalWaybill },
-  international: { name: 'Carta de porte CMR', render: renderNationalWaybill },
+  international: { name: 'Carta de porte CMR', render: renderCmrWaybill },
 };
 
 /** Advances with every version (law 1.10), also when an event comes from a phone whose clock lags. */

@@ -2,6 +2,7 @@ import { EXEMPTION_POINT_LIMIT, getExemptionPoints } from '@/domain/adr/exemptio
 import { formatNumber, formatWeight } from '@/domain/number-format';
 import { joinParts } from '@/domain/text';
 import type { PrintableShipment } from '@/domain/types';
+import { formatQuantity } from '../format';
 import { html, type Content, type Html } from '../html';
 
 const LABELS = {
@@ -38,7 +39,7 @@ export function renderExemption(shipment: PrintableShipment): Html | undefined {
     const quantity = joinParts(
       [
         kilograms > 0 && formatWeight(kilograms, 'es'),
-        litres > 0 && `${formatNumber(litres, 'es')}\u00a0l`,
+        litres > 0 && formatQuantity({ amount: litres, unit: 'l' }),
       ],
       ' + ',
     );

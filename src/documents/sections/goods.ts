@@ -31,7 +31,7 @@ function getCells(line: GoodsLine, scope: PrintableShipment['scope']): Omit<Cell
       ...formatAdrLines(line, scope),
       line.marks && html`<span class="muted">Marcas:</span> ${line.marks}`,
     ),
-    packages: joinParts([formatNumber(line.packages, 'es'), formatPackaging(line)], ' '),
+    packages: joinParts([formatNumber(line.packages, 'es'), formatPackaging(line, 'es')], ' '),
     weight: renderLines(
       html`<b>${formatLineWeight(line) || '—'}</b>`,
       line.isWeightEstimated && renderLabel('peso estimado'),

@@ -6,18 +6,16 @@ import { renderLines } from './layout';
 
 /** Law 2.7. */
 export const ELECTRONIC_FORM_CLAUSE =
-  'Al firmar, las partes acuerdan emitir esta carta de porte en forma electrónica. Se emite en PDF ' +
-  'y se firma con el trazo de cada firmante en la pantalla del transportista. Su contenido no se ' +
-  'altera: cada cambio de vehículo, la entrega o la anulación genera una versión nueva, numerada y ' +
-  'fechada, y las anteriores se conservan. La entrega se confirma con la firma del destinatario. ' +
-  'El código QR permite comprobar el estado y la versión vigentes.';
+  'Al firmar, las partes acuerdan emitir esta carta de porte en forma electrónica, en PDF y con la ' +
+  'firma trazada en la pantalla del transportista. Cada cambio genera una versión nueva, numerada ' +
+  'y fechada, y las anteriores se conservan. La entrega se confirma con la firma del destinatario. ' +
+  'El código QR muestra el estado y la versión vigentes.';
 
 /** Law 2.8. The signature screen shows the notice before signing; this is the signers' copy. */
 export const PRIVACY_CLAUSE =
-  'Protección de datos: el transportista es responsable de los nombres y firmas de este documento, ' +
-  'que trata para acreditar el contrato de transporte y cumplir sus obligaciones legales. Los ' +
-  'derechos de acceso, rectificación y supresión se ejercen en su dirección, y se puede reclamar ' +
-  'ante la Agencia Española de Protección de Datos.';
+  'Protección de datos: el transportista trata los nombres y las firmas para acreditar el contrato ' +
+  'y cumplir la ley. Los derechos de acceso, rectificación y supresión se ejercen en su dirección; ' +
+  'cabe reclamar ante la AEPD.';
 
 function getSignature(shipment: PrintableShipment, role: Signature['role']) {
   return role === 'recipient'
@@ -28,10 +26,7 @@ function getSignature(shipment: PrintableShipment, role: Signature['role']) {
 /** Prints the drawing, the signer and the time, or an empty area until `role` has signed. */
 export function renderSignature(shipment: PrintableShipment, role: Signature['role']): Html {
   const signature = getSignature(shipment, role);
-  if (!signature) {
-    return html`<div class="signature-area"></div>
-      <p class="muted">Sin firmar</p>`;
-  }
+  if (!signature) return html`<div class="signature-area"></div>`;
 
   const { sender, carrier, recipient, timeZone } = shipment;
   const party = { sender, driver: carrier, recipient }[role];
@@ -42,18 +37,6 @@ export function renderSignature(shipment: PrintableShipment, role: Signature['ro
     ${renderLines(
       html`<b>${signerName}</b>`,
       onBehalfOfReason && `Por cuenta de ${party.name}. Motivo: ${onBehalfOfReason}`,
-      `Firmado el ${formatDateTime(signedAt, timeZone)}`,
+      formatDateTime(signedAt, timeZone),
     )}`;
-}
-
-/** Prints the recipient's reservations or note. It is empty before the delivery. */
-export function renderDeliveryNote(shipment: PrintableShipment): Html | undefined {
-  const delivery = getDelivery(shipment);
-  if (!delivery) return undefined;
-  const deliveredAt = formatDateTime(delivery.deliveredAt, shipment.timeZone);
-  return renderLines(
-    html`Recibida el ${deliveredAt}
-    ${delivery.hasReservations ? html`<b>con reservas</b>` : 'sin reservas'}`,
-    delivery.deliveryNote,
-  );
 }
