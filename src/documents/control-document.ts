@@ -1,27 +1,14 @@
 import { formatDate } from '@/domain/time';
 import type { PrintableShipment } from '@/domain/types';
-import { html, type Content } from './html';
+import { html } from './html';
 import { CONTROL_CSS } from './national-styles';
 import { renderPage } from './page';
 import { getPublicContent } from './public-content';
 import { renderGoods } from './sections/goods';
 import { renderHeader } from './sections/header';
 import { renderChanges, renderPlate } from './sections/history';
-import { renderColumns, renderSection } from './sections/layout';
+import { renderColumns, renderFreeTextColumns, renderSection } from './sections/layout';
 import { renderCarrier, renderParty, renderPlace } from './sections/parties';
-
-const MAX_HALF_WIDTH_TEXT_LENGTH = 160;
-
-function renderRemarks({
-  specialPermitNumber = 'No procede',
-  observations = 'Sin observaciones',
-}: PrintableShipment): Content {
-  const sections = [
-    renderSection('Autorización especial de circulación', specialPermitNumber),
-    renderSection('Observaciones', observations),
-  ];
-  return observations.length > MAX_HALF_WIDTH_TEXT_LENGTH ? sections : renderColumns(...sections);
-}
 
 export function renderControlDocument(privateShipment: PrintableShipment): string {
   const shipment = getPublicContent(privateShipment);
@@ -55,7 +42,14 @@ export function renderControlDocument(privateShipment: PrintableShipment): strin
       ),
     ),
     renderGoods(shipment),
-    renderRemarks(shipment),
+    renderFreeTextColumns(
+      [shipment.observations],
+      renderSection(
+        'Autorización especial de circulación',
+        shipment.specialPermitNumber ?? 'No procede',
+      ),
+      renderSection('Observaciones', shipment.observations ?? 'Sin observaciones'),
+    ),
     changes.length > 0 && renderSection('Modificaciones', changes),
   ];
   return renderPage(CONTROL_CSS, html`${body}`);

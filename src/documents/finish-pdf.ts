@@ -14,7 +14,8 @@ export type PdfDetails = {
   author: string;
   createdAt: Date;
   modifiedAt: Date;
-  isCancelled: boolean;
+  /** Present on a cancelled document only. It heads every page. */
+  cancellationNotice?: string;
   /** Printed on every page, in a standard PDF font: Windows-1252 characters only. */
   footerLines: [string, string, string];
 };
@@ -55,22 +56,16 @@ function drawFooter(page: PDFPage, font: PDFFont, leftLines: string[], rightLine
 }
 
 /** Both marks stay clear of the QR code, which must still lead to the current status. */
-function drawCancelledMarks(page: PDFPage, font: PDFFont) {
-  const style = { font, color: CANCELLED_COLOR };
-  page.drawText('ANULADO · DOCUMENTO SIN VALIDEZ', {
-    ...style,
-    size: 11,
-    x: MARGIN,
-    y: PAGE_HEIGHT - 27,
-  });
-  page.drawText('ANULADO', {
-    ...style,
-    size: 118,
-    x: 95,
-    y: 150,
-    rotate: degrees(36),
-    opacity: 0.3,
-  });
+function drawCancelledMarks(pdf: PDFDocument, notice: string) {
+  const style = {
+    font: pdf.embedStandardFont(StandardFonts.HelveticaBold),
+    color: CANCELLED_COLOR,
+  };
+  const diagonalLayout = { size: 118, x: 95, y: 150, rotate: degrees(36) };
+  for (const page of pdf.getPages()) {
+    page.drawText(notice, { ...style, size: 11, x: MARGIN, y: PAGE_HEIGHT - 27 });
+    page.drawText('ANULADO', { ...style, ...diagonalLayout, opacity: 0.3 });
+  }
 }
 
 /** Adds what WebKit cannot print: margins, a footer and marks on every page, and the metadata. */
@@ -80,14 +75,13 @@ export async function finishPdf(printedPdf: Uint8Array, details: PdfDetails): Pr
     parseSpeed: ParseSpeeds.Fastest,
   });
   const footerFont = pdf.embedStandardFont(StandardFonts.Helvetica);
-  const markFont = details.isCancelled && pdf.embedStandardFont(StandardFonts.HelveticaBold);
 
   pdf.getPages().forEach((page, index, pages) => {
     addMargins(page);
     const pageLabel = `Página ${index + 1} de ${pages.length}`;
     drawFooter(page, footerFont, details.footerLines, [pageLabel, '', 'Arriero']);
-    if (markFont) drawCancelledMarks(page, markFont);
   });
+  if (details.cancellationNotice) drawCancelledMarks(pdf, details.cancellationNotice);
 
   pdf.setTitle(details.title, { showInWindowTitleBar: true });
   pdf.setAuthor(details.author);

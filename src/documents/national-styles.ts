@@ -8,7 +8,6 @@ const SHARED_CSS = `
   .heading { border-top: 2px solid #121212; font-size: 0.86em; letter-spacing: 0.03em;
     text-transform: uppercase; page-break-after: avoid; }
   .small { font-size: 0.86em; }
-  .list { width: 100%; border-collapse: collapse; table-layout: fixed; }
   .goods-row { border-bottom: 1px solid #d5d8df; }
   .goods-row .index { flex: none; width: 2.4em; }
   .goods-row .packages { flex: none; width: 165px; padding-left: 14px; }

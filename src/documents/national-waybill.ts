@@ -9,8 +9,13 @@ import { renderPage } from './page';
 import { renderExemption } from './sections/exemption';
 import { renderGoods } from './sections/goods';
 import { renderHeader } from './sections/header';
-import { renderChanges, renderPlate } from './sections/history';
-import { renderColumns, renderLines, renderSection } from './sections/layout';
+import { renderPlate, renderVehicleChanges } from './sections/history';
+import {
+  renderColumns,
+  renderFreeTextColumns,
+  renderLines,
+  renderSection,
+} from './sections/layout';
 import { renderCarrier, renderParty, renderPlace } from './sections/parties';
 import { ELECTRONIC_FORM_CLAUSE, PRIVACY_CLAUSE, renderSignature } from './sections/signatures';
 
@@ -44,6 +49,7 @@ function renderDeliveryNote(shipment: PrintableShipment): Html {
   if (!delivery) return html`<p class="muted">Entrega no registrada</p>`;
   return renderLines(
     delivery.hasReservations ? html`<b>Recibida con reservas</b>` : 'Recibida sin reservas',
+    `Entrega: ${formatDateTime(delivery.deliveredAt, shipment.timeZone)}`,
     delivery.deliveryNote,
   );
 }
@@ -81,7 +87,7 @@ function renderSignatures(shipment: PrintableShipment): Html {
 
 export function renderNationalWaybill(shipment: PrintableShipment): string {
   const { scope, origin, issuedAt, timeZone } = shipment;
-  const changes = renderChanges(shipment);
+  const changes = renderVehicleChanges(shipment);
   const hasDangerousGoods = shipment.goods.some((line) => line.unNumber);
   const body = [
     renderHeader(shipment, {
@@ -109,7 +115,8 @@ export function renderNationalWaybill(shipment: PrintableShipment): string {
     renderGoods(shipment),
     renderExemption(shipment),
     shipment.observations && renderSection('Observaciones', shipment.observations),
-    renderColumns(
+    renderFreeTextColumns(
+      [shipment.carrierReservations, getDelivery(shipment)?.deliveryNote],
       renderSection('Precio del transporte', renderPrice(shipment)),
       renderSection(
         'Reservas del transportista',

@@ -14,6 +14,7 @@ const BASE_CSS = `
   .row { display: flex; }
   .row > * { min-width: 0; }
   .fill { flex: 1; }
+  .list { width: 100%; border-collapse: collapse; table-layout: fixed; }
   .muted { color: #545964; }
   .numeric { text-align: right; }
   .alert { color: #bf241b; }

@@ -17,6 +17,11 @@ const TEMPLATES = {
   international: { name: 'Carta de porte CMR', render: renderCmrWaybill },
 };
 
+const CANCELLATION_NOTICES = {
+  national: 'ANULADO · DOCUMENTO SIN VALIDEZ',
+  international: 'ANULADO · SIN VALIDEZ / CANCELLED / ANNULÉE',
+};
+
 /** Advances with every version (law 1.10), also when an event comes from a phone whose clock lags. */
 function getModifiedAt({ issuedAt, events }: PrintableShipment): Date {
   const modifiedTime = events
@@ -45,7 +50,8 @@ export async function printDocument(
     author: shipment.carrier.name,
     createdAt,
     modifiedAt,
-    isCancelled: getStatus(events) === 'cancelled',
+    cancellationNotice:
+      getStatus(events) === 'cancelled' ? CANCELLATION_NOTICES[shipment.scope] : undefined,
     footerLines: [
       title,
       joinParts([

@@ -6,7 +6,7 @@ import { formatAddress, formatCountry, formatEuros, formatParty, formatPeople } 
 import { html, type Content, type Html } from '../html';
 import { renderPage } from '../page';
 import { renderQrCode } from '../qr-code';
-import { renderCancellation, renderChanges, renderPlate } from '../sections/history';
+import { renderCancellation, renderPlate, renderVehicleChanges } from '../sections/history';
 import { renderLines } from '../sections/layout';
 import { renderCarrier, renderParty } from '../sections/parties';
 import { ELECTRONIC_FORM_CLAUSE, PRIVACY_CLAUSE, renderSignature } from '../sections/signatures';
@@ -128,7 +128,7 @@ function renderReceipt(shipment: PrintableShipment): Content {
   const delivery = getDelivery(shipment);
   if (!delivery) return undefined;
   return renderLines(
-    `${shipment.destination.town}, ${formatDateTime(delivery.deliveredAt, shipment.timeZone)}`,
+    html`${renderCaption('delivery')} ${formatDateTime(delivery.deliveredAt, shipment.timeZone)}`,
     html`<b class="small"
       >${formatPhrase(delivery.hasReservations ? 'withReservations' : 'withoutReservations')}</b
     >`,
@@ -138,7 +138,7 @@ function renderReceipt(shipment: PrintableShipment): Content {
 
 export function renderCmrWaybill(shipment: PrintableShipment): string {
   const goods = renderCmrGoods(shipment);
-  const changes = renderChanges(shipment);
+  const changes = renderVehicleChanges(shipment);
   const body = [
     renderHeader(shipment),
     renderPartyBoxes(shipment),

@@ -7,7 +7,7 @@ import type { GoodsLine, PrintableShipment } from '@/domain/types';
 import { formatLineWeight, formatOtherQuantity, formatPackaging, getPluralForm } from '../format';
 import { html, type Content, type Html } from '../html';
 import { renderExemption } from '../sections/exemption';
-import { renderLines, renderList } from '../sections/layout';
+import { isTooLongForColumn, renderLines, renderList } from '../sections/layout';
 import { renderBand, renderBoxLabel, renderCaption } from './box';
 import { FRENCH_PACKAGING_NAMES, formatPhrase } from './labels';
 
@@ -34,14 +34,14 @@ function fitsFirstPage({ goods, claimsAdrExemption }: PrintableShipment): boolea
   return sumBy(goods, estimateLineCount) + exemptionLineCount <= FIRST_PAGE_LINE_COUNT;
 }
 
-function renderRow(cells: Cells, adrLines: string[] = []): Html {
+function renderRow(cells: Cells, wideLines: Html[] = []): Html {
   return html`<div class="band keep">
     <div class="row">
       ${GOODS_BOX_NUMBERS.map(
         (number) => html`<div class="cell column-${number}">${cells[number]}</div>`,
       )}
     </div>
-    ${adrLines.length > 0 && html`<div class="cell adr-lines">${renderLines(...adrLines)}</div>`}
+    ${wideLines.length > 0 && html`<div class="cell wide-lines">${renderLines(...wideLines)}</div>`}
   </div>`;
 }
 
@@ -64,24 +64,32 @@ function renderPackaging(line: GoodsLine): Html {
   );
 }
 
+/** The ADR lines, and any text too long for its box, run across the form below the cells. */
 function renderGoodsLine(line: GoodsLine): Html {
   const otherQuantity = formatOtherQuantity(line);
   const isVolume = line.otherQuantity?.unit !== 'units';
+  const texts = { 6: line.marks, 9: line.description, 10: line.statisticalNumber };
+  const getCellText = (number: keyof typeof texts) =>
+    isTooLongForColumn(texts[number]) ? `(${number})` : texts[number];
+  const longTexts = Object.entries(texts).filter(([, text]) => isTooLongForColumn(text));
   return renderRow(
     {
-      6: line.marks,
+      6: getCellText(6),
       7: renderAmount(formatNumber(line.packages, 'es')),
       8: renderPackaging(line),
-      9: renderLines(html`<b>${line.description}</b>`, !isVolume && otherQuantity),
-      10: line.statisticalNumber,
+      9: renderLines(html`<b>${getCellText(9)}</b>`, !isVolume && otherQuantity),
+      10: getCellText(10),
       11: renderWeight(formatLineWeight(line), line.isWeightEstimated),
       12: isVolume && renderAmount(otherQuantity),
     },
-    formatAdrLines(line, 'international'),
+    [
+      ...formatAdrLines(line, 'international').map((text) => html`<b>${text}</b>`),
+      ...longTexts.map(([number, text]) => html`<b>(${number})</b> ${text}`),
+    ],
   );
 }
 
-function renderTable(goods: GoodsLine[], rows: Content): Html {
+function renderTable(goods: GoodsLine[], rows: Html[]): Html {
   const labels = GOODS_BOX_NUMBERS.map((number) => [number, renderBoxLabel(number, html`<br />`)]);
   const total = renderRow({
     7: renderAmount(html`<b>${formatNumber(sumBy(goods, 'packages'), 'es')}</b>`),
@@ -91,7 +99,11 @@ function renderTable(goods: GoodsLine[], rows: Content): Html {
       goods.some((line) => line.isWeightEstimated),
     ),
   });
-  return renderList(renderRow(Object.fromEntries(labels) as Cells), [rows, total]);
+  return renderList(
+    renderRow(Object.fromEntries(labels) as Cells),
+    rows,
+    goods.length > 1 && total,
+  );
 }
 
 /**
@@ -110,7 +122,7 @@ export function renderCmrGoods(shipment: PrintableShipment): { boxes: Html; cont
     goods.some((line) => line.unNumber) && html`<b>ADR: ${formatPhrase('dangerousGoods')}</b>`,
   );
   return {
-    boxes: renderTable(goods, renderBand(html`<div class="cell box">${reference}</div>`)),
+    boxes: renderTable(goods, [renderBand(html`<div class="cell box">${reference}</div>`)]),
     continuation: html`<div class="continuation">
       <h2>CMR ${shipment.number} · ${formatPhrase('continuation')}</h2>
       ${list}

@@ -62,6 +62,7 @@ export const PHRASES = {
   specialPermit: ['Autorización especial', 'Special permit', 'Autorisation spéciale'],
   expectedDelivery: ['Fecha prevista', 'Expected on', 'Date prévue'],
   loading: ['Carga', 'Loading', 'Chargement'],
+  delivery: ['Entrega', 'Delivery', 'Livraison'],
   observations: ['Observaciones', 'Remarks', 'Observations'],
   changes: ['Modificaciones', 'Changes', 'Modifications'],
   carriagePaid: ['Porte pagado', 'Carriage paid', 'Franco'],

@@ -13,9 +13,11 @@ export const CMR_CSS = `
   .plate { font-size: 18px; font-weight: 700; }
   .small { font-size: 9.5px; }
 
-  /* Each band has a whole frame and overlaps the one above, so it is closed after a page break. */
-  .band { border: 1px solid; }
-  .band + .band, .list .band, .list + .band { margin-top: -1px; }
+  /* Each band has a whole frame and overlaps the next, so both are closed at a page break. */
+  .band { margin-bottom: -1px; border: 1px solid; }
+  .list { margin-bottom: -1px; }
+  .list tbody td { padding-bottom: 1px; }
+  header + .band, .cancellation + .band { page-break-inside: auto; }
   .band .row > .cell + .cell, .band .row > .stack + .stack { border-left: 1px solid; }
   .stack, .cell { flex: 1; }
   .stack { display: flex; flex-direction: column; }
@@ -29,15 +31,12 @@ export const CMR_CSS = `
   .signature-area { height: 58px; }
   .clauses { padding-top: 6px; font-size: 8.5px; }
 
-  .list { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  .list thead .band { margin-top: 0; }
-  .band + .list { margin-top: -1px; }
   .list .cell { padding: 3px 5px; }
   .column-6, .column-10 { flex: none; width: 104px; }
   .column-7, .column-11 { flex: none; width: 96px; }
   .column-8 { flex: none; width: 112px; }
   .column-12 { flex: none; width: 88px; }
-  .adr-lines { border-top: 1px dotted; font-weight: 700; }
+  .wide-lines { border-top: 1px dotted; }
   .exemption { margin-top: 0; }
   .continuation { page-break-before: always; }
   .continuation > h2 { padding-bottom: 8px; font-size: 17px; }

@@ -52,7 +52,7 @@ export function renderGoods({ goods, scope }: PrintableShipment): Html {
     renderRow({ index: isNumbered && index + 1, ...getCells(line, scope) }),
   );
   const isEstimated = goods.some((line) => line.isWeightEstimated);
-  const total = html`<div class="goods-total lead keep">
+  const total = html`<div class="goods-total lead">
     <div class="row">
       <p class="fill">${isEstimated ? 'Peso total estimado' : 'Peso total'}</p>
       <p>${formatWeight(getTotalWeightKg(goods), 'es')}</p>
@@ -60,6 +60,6 @@ export function renderGoods({ goods, scope }: PrintableShipment): Html {
   </div>`;
   return html`<section>
     <h2 class="heading">Mercancía</h2>
-    ${renderList(head, [rows, total])}
+    ${renderList(head, rows, total)}
   </section>`;
 }

@@ -9,6 +9,13 @@ type PlateField = 'vehiclePlate' | 'trailerPlate';
 type VehicleChange = Extract<UnprintedEvent, { type: 'vehicleChanged' }>;
 type Plates = Pick<VehicleChange, PlateField>;
 
+const EVENT_NAMES = {
+  issued: 'Emisión',
+  vehicleChanged: 'Cambio de vehículo',
+  delivered: 'Entrega',
+  cancelled: 'Anulación',
+};
+
 function getPreviousPlates(shipment: PrintableShipment, eventIndex: number): Plates {
   return getCurrentPlates({ ...shipment, events: shipment.events.slice(0, eventIndex) });
 }
@@ -53,32 +60,35 @@ function describeReplacement(replacedByNumber?: string): string {
 function describeEvent(shipment: PrintableShipment, event: UnprintedEvent, index: number) {
   switch (event.type) {
     case 'issued':
-      return undefined;
+      return '';
     case 'vehicleChanged':
-      return {
-        title: 'Cambio de vehículo',
-        detail: describeVehicleChange(getPreviousPlates(shipment, index), event),
-      };
+      return describeVehicleChange(getPreviousPlates(shipment, index), event);
     case 'delivered':
-      return {
-        title: 'Entrega',
-        detail: `Mercancía entregada el ${formatDateTime(event.deliveredAt, shipment.timeZone)}.`,
-      };
+      return `Mercancía entregada el ${formatDateTime(event.deliveredAt, shipment.timeZone)}.`;
     case 'cancelled':
-      return { title: 'Anulación', detail: describeReplacement(event.replacedByNumber) };
+      return describeReplacement(event.replacedByNumber);
   }
+}
+
+function renderEvents(shipment: PrintableShipment, types: UnprintedEvent['type'][]): Html[] {
+  return shipment.events.flatMap((event, index) => {
+    if (!types.includes(event.type)) return [];
+    const occurredAt = formatDateTime(event.occurredAt, shipment.timeZone);
+    return html`<p class="event keep">
+      <b>v${index + 1} · ${occurredAt} · ${EVENT_NAMES[event.type]}.</b>
+      ${describeEvent(shipment, event, index)}
+    </p>`;
+  });
 }
 
 /** Returns one paragraph for each version after the first. */
 export function renderChanges(shipment: PrintableShipment): Html[] {
-  return shipment.events.flatMap((event, index) => {
-    const description = describeEvent(shipment, event, index);
-    if (!description) return [];
-    const occurredAt = formatDateTime(event.occurredAt, shipment.timeZone);
-    return html`<p class="event keep">
-      <b>v${index + 1} · ${occurredAt} · ${description.title}.</b> ${description.detail}
-    </p>`;
-  });
+  return renderEvents(shipment, ['vehicleChanged', 'delivered', 'cancelled']);
+}
+
+/** A waybill lists only these, since it has its own places for the delivery and the cancellation. */
+export function renderVehicleChanges(shipment: PrintableShipment): Html[] {
+  return renderEvents(shipment, ['vehicleChanged']);
 }
 
 export function renderCancellation(shipment: PrintableShipment, heading: string): Html | undefined {

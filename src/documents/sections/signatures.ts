@@ -37,6 +37,6 @@ export function renderSignature(shipment: PrintableShipment, role: Signature['ro
     ${renderLines(
       html`<b>${signerName}</b>`,
       onBehalfOfReason && `Por cuenta de ${party.name}. Motivo: ${onBehalfOfReason}`,
-      formatDateTime(signedAt, timeZone),
+      html`<span class="muted small">Firmado el ${formatDateTime(signedAt, timeZone)}</span>`,
     )}`;
 }
