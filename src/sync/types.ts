@@ -24,7 +24,7 @@ export type AccountState = {
   isHistoryLoaded: boolean;
   /** True until this phone has downloaded the account's changes once. */
   isRestoring: boolean;
-  /** False after a request failed to reach the server, until one succeeds. */
+  /** False after a request failed to reach the server or the signal was lost, until one succeeds. */
   isServerReachable: boolean;
   /** Shipments and fleet records that the server has not acknowledged. */
   pendingUploadCount: number;
@@ -39,7 +39,8 @@ export type IssueResult =
 
 /**
  * The signed-in account on this phone. Each write resolves once it is in local storage and never
- * waits for the upload. A failed write rejects and leaves the previous state.
+ * waits for the upload. A failed write rejects and leaves the previous state: with a StorageError,
+ * an InvalidRecordError if the server would refuse the record, or the printer's error.
  */
 export type Account = {
   store: StoreApi<AccountState>;
@@ -61,4 +62,12 @@ export type Account = {
   savePhoneDefaults(defaults: FleetDefaults): Promise<void>;
   /** Uploads and downloads now, whatever the retry schedule. Never rejects. */
   syncNow(): Promise<void>;
+};
+
+export type SessionState = {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  /** Set after a 401, until the next sign-in. The account's data is still on the phone. */
+  expiredSession?: { email: string; pendingUploadCount: number };
+  /** The account opened last. It stays after a sign-out, for the screens that are unmounting. */
+  account?: Account;
 };
