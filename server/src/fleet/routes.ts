@@ -1,10 +1,33 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import * as schemas from './route-schemas.ts';
+import { runWithAccountLock } from '../sync/account-lock.ts';
+import { writeRevision } from '../sync/editable-records.ts';
+import { assertIdMatchesPath } from '../sync/records.ts';
+import { MAX_RECORD_BYTES } from '../sync/route-schemas.ts';
+import { useVerbatimJson } from '../sync/verbatim-json.ts';
+import { deleteFleetRecordSchema, putFleetRecordSchema } from './route-schemas.ts';
+
 export const fleetRoutes: FastifyPluginAsyncTypebox = async (app) => {
-  app.put('/fleet/:id', { schema: schemas.putFleetRecordSchema }, (_request, reply) =>
-    reply.callNotFound(),
+  useVerbatimJson(app);
+
+  app.put(
+    '/fleet/:id',
+    { schema: putFleetRecordSchema, bodyLimit: MAX_RECORD_BYTES },
+    async (request, reply) => {
+      const record = request.body;
+      assertIdMatchesPath(record, request.params.id);
+      const write = { updatedAt: record.updatedAt, record };
+      await runWithAccountLock(request, (transaction) =>
+        writeRevision(transaction, { kind: 'fleet', id: record.id }, write),
+      );
+      return reply.code(204).send(null);
+    },
   );
-  app.delete('/fleet/:id', { schema: schemas.deleteFleetRecordSchema }, (_request, reply) =>
-    reply.callNotFound(),
-  );
+
+  app.delete('/fleet/:id', { schema: deleteFleetRecordSchema }, async (request, reply) => {
+    const write = { updatedAt: request.query.updatedAt, record: null };
+    await runWithAccountLock(request, (transaction) =>
+      writeRevision(transaction, { kind: 'fleet', id: request.params.id }, write),
+    );
+    return reply.code(204).send(null);
+  });
 };

@@ -16,7 +16,8 @@ export const MAX_EVENTS = 100;
 
 const PositiveNumber = Type.Number({ exclusiveMinimum: 0, maximum: 1e9 });
 export const PdfKey = Type.String({ pattern: '^[0-9a-f]{64}$' });
-export const VerifyToken = Type.String({ pattern: '^[A-Za-z0-9_-]{22}$' });
+export const VERIFY_TOKEN_PATTERN = /^[A-Za-z0-9_-]{22}$/;
+const VerifyToken = Type.String({ pattern: VERIFY_TOKEN_PATTERN.source });
 
 const coordinates = {
   lat: Type.Optional(Type.Number({ minimum: -90, maximum: 90 })),
@@ -272,3 +273,5 @@ export const DraftShipment = createObject({
 export type IssuedShipment = Static<typeof IssuedShipment>;
 export type DraftShipment = Static<typeof DraftShipment>;
 export type ShipmentEvent = Static<typeof ShipmentEvent>;
+export type Party = Static<typeof Party>;
+export type Place = Static<typeof Place>;

@@ -1,0 +1,61 @@
+import { shipmentLabels } from '../shipments/labels.ts';
+
+const english = {
+  ...shipmentLabels.en,
+  csvFileName: 'shipments.csv',
+  waybill: 'Waybill',
+  earlierVersions: 'earlier versions',
+  number: 'Number',
+  status: 'Status',
+  version: 'Version',
+  issuedAt: 'Issued at',
+  expectedDeliveryDate: 'Expected delivery',
+  deliveredAt: 'Delivered at',
+  origin: 'Origin',
+  destination: 'Destination',
+  contractualShipperTaxId: 'Contractual shipper tax ID',
+  senderTaxId: 'Sender tax ID',
+  recipientTaxId: 'Recipient tax ID',
+  drivers: 'Drivers',
+  goods: 'Goods',
+  packages: 'Packages',
+  weightKg: 'Weight (kg)',
+  unNumbers: 'UN numbers',
+  priceEur: 'Price (EUR)',
+  payer: 'Paid by',
+  separateContract: 'Separate contract',
+  deliveryNote: 'Delivery note',
+  link: 'Link to the control document',
+};
+
+const spanish: typeof english = {
+  ...shipmentLabels.es,
+  csvFileName: 'envios.csv',
+  waybill: 'Carta de porte',
+  earlierVersions: 'versiones anteriores',
+  number: 'Número',
+  status: 'Estado',
+  version: 'Versión',
+  issuedAt: 'Fecha de emisión',
+  expectedDeliveryDate: 'Entrega prevista',
+  deliveredAt: 'Fecha de entrega',
+  origin: 'Origen',
+  destination: 'Destino',
+  contractualShipperTaxId: 'NIF del cargador',
+  senderTaxId: 'NIF del remitente',
+  recipientTaxId: 'NIF del destinatario',
+  drivers: 'Conductores',
+  goods: 'Mercancía',
+  packages: 'Bultos',
+  weightKg: 'Peso (kg)',
+  unNumbers: 'Números ONU',
+  priceEur: 'Precio (EUR)',
+  payer: 'Paga',
+  separateContract: 'Según contrato aparte',
+  deliveryNote: 'Nota de entrega',
+  link: 'Enlace al documento de control',
+};
+
+export const exportText = { es: spanish, en: english };
+
+export type ExportText = typeof english;

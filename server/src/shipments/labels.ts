@@ -1,0 +1,34 @@
+export type Language = 'es' | 'en';
+
+const english = {
+  carrier: 'Carrier',
+  contractualShipper: 'Contractual shipper',
+  sender: 'Sender',
+  recipient: 'Recipient',
+  vehicle: 'Vehicle',
+  trailer: 'Trailer',
+  loadingTime: 'Loading',
+  observations: 'Observations',
+  issued: 'Issued',
+  vehicleChanged: 'Vehicle changed',
+  delivered: 'Delivered',
+  cancelled: 'Cancelled',
+};
+
+const spanish: typeof english = {
+  carrier: 'Transportista efectivo',
+  contractualShipper: 'Cargador contractual',
+  sender: 'Remitente',
+  recipient: 'Destinatario',
+  vehicle: 'Vehículo',
+  trailer: 'Remolque',
+  loadingTime: 'Fecha de carga',
+  observations: 'Observaciones',
+  issued: 'Emitido',
+  vehicleChanged: 'Cambio de vehículo',
+  delivered: 'Entregado',
+  cancelled: 'Anulado',
+};
+
+/** The words for a shipment's fields and events, on the verification page and in the export. */
+export const shipmentLabels = { es: spanish, en: english };
