@@ -20,7 +20,6 @@ CREATE TABLE passkeys (
   credential_id text NOT NULL UNIQUE,
   public_key bytea NOT NULL,
   counter bigint NOT NULL,
-  provider_name text,
   created_at timestamptz NOT NULL DEFAULT now(),
   last_used_at timestamptz
 );

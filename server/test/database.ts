@@ -10,17 +10,22 @@ async function runAdminStatement(databaseUrl: string, statement: string): Promis
   await client.query(statement).finally(() => client.end());
 }
 
-/** Creates a migrated database of its own on the PostgreSQL server in DATABASE_URL. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a database of its own on the PostgreSQL server in DATABASE_URL. */
+export async function createEmptyTestDatabase(): Promise<TestDatabase> {
   const adminUrl = process.env.DATABASE_URL;
   if (!adminUrl) throw new Error('Set DATABASE_URL to a PostgreSQL role that can create databases');
   const name = `arriero_test_${randomUUID().replaceAll('-', '')}`;
   await runAdminStatement(adminUrl, `CREATE DATABASE ${name}`);
   const url = new URL(adminUrl);
   url.pathname = name;
-  await runMigrations(url.href);
   return {
     url: url.href,
     drop: () => runAdminStatement(adminUrl, `DROP DATABASE ${name} WITH (FORCE)`),
   };
+}
+
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const database = await createEmptyTestDatabase();
+  await runMigrations(database.url);
+  return database;
 }

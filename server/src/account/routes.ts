@@ -1,11 +1,12 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { consumeEmailCode } from '../auth/email-codes.ts';
-import { EmailCode, NoContent } from '../auth/schemas.ts';
+import { EmailCode } from '../auth/schemas.ts';
 import { getUserEmail } from '../auth/users.ts';
 import { getPlanStatus, PlanStatus } from '../billing/subscriptions.ts';
 import { queryRow } from '../database/pool.ts';
 import { createObject, DateTime, ErrorBody, Uuid } from '../schemas.ts';
+import { NoContent } from '../sync/route-schemas.ts';
 import { deleteAccount } from './deletion.ts';
 
 const Profile = Type.Object({

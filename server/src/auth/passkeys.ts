@@ -19,10 +19,9 @@ type Challenge = Static<typeof PasskeyChallenge>;
 
 const CHALLENGE_LIFETIME = '5 minutes';
 
-function refusePasskey(): never {
-  throw new HttpError(400, 'invalid_passkey', 'The credential failed verification', {
-    field: 'credential',
-  });
+function refusePasskey(cause?: unknown): never {
+  const message = 'The credential failed verification';
+  throw new HttpError(400, 'invalid_passkey', message, { field: 'credential' }, cause);
 }
 
 async function storeChallenge(
@@ -86,17 +85,11 @@ export async function finishRegistration(
     response: answer.credential as RegistrationResponseJSON,
   }).catch(refusePasskey);
   if (!registrationInfo) refusePasskey();
-  const { credential, passkeyProviderMetadata } = registrationInfo;
+  const { credential } = registrationInfo;
   const { rowCount } = await app.pool.query(
-    `INSERT INTO passkeys (user_id, credential_id, public_key, counter, provider_name)
-     VALUES ($1, $2, $3, $4, $5) ON CONFLICT (credential_id) DO NOTHING`,
-    [
-      userId,
-      credential.id,
-      credential.publicKey,
-      credential.counter,
-      passkeyProviderMetadata?.name,
-    ],
+    `INSERT INTO passkeys (user_id, credential_id, public_key, counter)
+     VALUES ($1, $2, $3, $4) ON CONFLICT (credential_id) DO NOTHING`,
+    [userId, credential.id, credential.publicKey, credential.counter],
   );
   if (rowCount === 0) refusePasskey();
 }
@@ -143,17 +136,15 @@ export async function finishAuthentication(app: FastifyInstance, answer: Answer)
 export async function listPasskeys(pool: Pool, userId: string): Promise<Static<typeof Passkey>[]> {
   const { rows } = await pool.query<{
     id: string;
-    provider_name: string | null;
     created_at: Date;
     last_used_at: Date | null;
   }>(
-    `SELECT id, provider_name, created_at, last_used_at FROM passkeys
+    `SELECT id, created_at, last_used_at FROM passkeys
      WHERE user_id = $1 ORDER BY created_at`,
     [userId],
   );
   return rows.map((row) => ({
     id: row.id,
-    providerName: row.provider_name ?? undefined,
     createdAt: row.created_at.toISOString(),
     lastUsedAt: row.last_used_at?.toISOString(),
   }));

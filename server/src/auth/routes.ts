@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { createEnum, createObject, ErrorBody, Uuid } from '../schemas.ts';
+import { NoContent } from '../sync/route-schemas.ts';
 import { createCodeMailer } from './code-mailer.ts';
 import { consumeEmailCode, createEmailCode, normalizeEmail } from './email-codes.ts';
 import {
@@ -15,7 +16,6 @@ import { limitCodeRequests, limitSignInRequests } from './rate-limits.ts';
 import {
   Email,
   EmailCode,
-  NoContent,
   Passkey,
   PasskeyAnswer,
   PasskeyChallenge,

@@ -10,8 +10,6 @@ export const Email = Type.String({
 /** Six digits, with the spaces or hyphens of a pasted code. */
 export const EmailCode = Type.String({ maxLength: 20, pattern: '^[\\s-]*(\\d[\\s-]*){6}$' });
 
-export const NoContent = Type.Null({ description: 'Done' });
-
 export const SessionToken = Type.Object({ token: Type.String() });
 
 /** WebAuthn JSON, which the app passes on unread and @simplewebauthn/server validates. */
@@ -23,7 +21,6 @@ export const PasskeyAnswer = createObject({ challengeId: Uuid, credential: WebAu
 
 export const Passkey = Type.Object({
   id: Uuid,
-  providerName: Type.Optional(Type.String()),
   createdAt: DateTime,
   lastUsedAt: Type.Optional(DateTime),
 });

@@ -1,6 +1,6 @@
+import 'reflect-metadata';
 import { X509Certificate } from 'node:crypto';
-import { AsnConvert } from '@peculiar/asn1-schema';
-import { Certificate } from '@peculiar/asn1-x509';
+import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
 import { decodeProtectedHeader, jwtVerify } from 'jose';
 import { Type } from 'typebox';
 import { Value } from 'typebox/value';
@@ -22,9 +22,9 @@ const Transaction = Type.Object({
   revocationDate: Type.Optional(Type.Number()),
 });
 
+// Node's X509Certificate does not expose arbitrary extensions.
 function hasExtension(certificate: X509Certificate, oid: string): boolean {
-  const { extensions } = AsnConvert.parse(certificate.raw, Certificate).tbsCertificate;
-  return extensions?.some((extension) => extension.extnID === oid) ?? false;
+  return new ParsedCertificate(certificate.toString()).getExtension(oid) !== null;
 }
 
 function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
