@@ -2,10 +2,12 @@ import type { dangerousGoods as english } from '../en/dangerousGoods';
 
 export const dangerousGoods: typeof english = {
   unNumber: 'N.º ONU',
+  unNumberPlaceholder: 'Si es ADR',
   searchByName: '¿Es ADR? Búscala por nombre',
   search: {
     title: 'Mercancías peligrosas',
     placeholder: 'Nombre o número ONU',
+    variantCount: '{{count}} variantes',
     hintTitle: '¿Qué llevas?',
     hint: 'Escribe un nombre, como gasóleo, butano o lejía. Comprueba el número ONU en la ficha de datos de seguridad.',
     noMatchTitle: 'Sin resultados',
@@ -18,17 +20,18 @@ export const dangerousGoods: typeof english = {
   packingGroup: 'Grupo {{packingGroup}}',
   tunnel: 'Túnel {{tunnelCode}}',
   category: 'Categoría {{category}}',
+  specialProvision640: 'Disposición 640{{letter}}',
+  labels_one: 'Etiqueta {{labels}}',
+  labels_other: 'Etiquetas {{labels}}',
   hazardLabel: 'Etiqueta de peligro {{label}}',
   choice: {
     variantTitle: '¿Qué variante es?',
     nameTitle: '¿Qué designación es?',
     hint: 'Lo indica la sección 14 de la ficha de datos de seguridad.',
-    chooseVariant: 'Elige la variante',
-    chooseName: 'Elige la designación',
+    variantAction: 'Elige la variante',
+    nameAction: 'Elige la designación',
     variantCount: 'Este número tiene {{count}} variantes',
     nameCount: 'Este número tiene {{count}} designaciones',
-    useTable: 'Usar la tabla del ADR',
-    change: 'Cambiar',
   },
   unknown: {
     title: 'No está en la lista ADR: introdúcelo a mano',
@@ -39,22 +42,28 @@ export const dangerousGoods: typeof english = {
   prohibited: {
     title: 'Transporte prohibido',
     message: 'El ADR no permite llevar {{name}} por carretera. Este envío no se puede emitir.',
+    error: 'Quita esta línea o corrige el número ONU.',
   },
   notSubject: {
     title: 'No sujeto al ADR',
     message: '{{name}} no lleva línea ADR. Quita el número ONU y anótalo como mercancía normal.',
     action: 'Quitar el número ONU',
+    error: 'Quita el número ONU para continuar.',
   },
   mismatch: {
     title: 'Estos datos no coinciden con la tabla',
     message: 'No corresponden a ningún epígrafe de este número en el ADR {{edition}}.',
+    action: 'Usar la tabla del ADR',
   },
   fields: {
     technicalName: 'Designación oficial de transporte',
+    technicalNameHint: 'La tabla no la tiene en español. Cópiala de la ficha de seguridad.',
     englishName: 'Designación oficial en inglés',
     hazardClass: 'Clase',
     classificationCode: 'Código de clasificación',
     packingGroup: 'Grupo de embalaje',
+    packingGroupHint:
+      'Casi todas las materias de esta clase tienen grupo de embalaje. Compruébalo.',
     labels: 'Etiquetas de peligro',
     labelsHint: 'Toca primero la etiqueta principal y después las demás.',
     tunnelCode: 'Código de túnel',
@@ -69,7 +78,6 @@ export const dangerousGoods: typeof english = {
     isEmptyUncleaned: 'Vacío, sin limpiar',
     furtherEntries: 'Otras indicaciones',
     furtherEntriesPlaceholder: 'Se imprimen tras la línea',
-    choose: 'Elegir',
     none: 'No tiene',
     noTunnelRestriction: '(-) Sin restricción',
     done: 'Listo',
@@ -113,7 +121,6 @@ export const dangerousGoods: typeof english = {
   exemption: {
     title: 'Acogerse a la exención 1.1.3.6',
     hint: 'Para bultos, hasta 1.000 puntos en todo el vehículo.',
-    total: 'Total',
     points: '{{points}} puntos',
     pointsOfLimit: '{{points}} de {{limit}} puntos',
     withinLimit: 'Dentro del límite. También cuenta cualquier otra mercancía ADR del vehículo.',

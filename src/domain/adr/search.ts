@@ -1,0 +1,58 @@
+import sortBy from 'lodash/sortBy';
+import { toSearchText } from '../text';
+import type { AdrTable, AdrVariant, BilingualText } from './table';
+import { parseUnNumber } from './un-number';
+
+/** One name of one UN number, with the variants that have that name. */
+export type AdrSearchResult = { unNumber: string; name: BilingualText; variants: AdrVariant[] };
+
+/** Both texts start and end with a space, so that a word's edges can be matched. */
+type SearchItem = { result: AdrSearchResult; nameText: string; fullText: string };
+
+const MAX_RESULT_COUNT = 50;
+const IGNORED_WORDS = new Set(['de', 'del', 'la', 'el', 'en', 'para', 'of', 'un', 'onu']);
+
+function createSearchItems(table: AdrTable): SearchItem[] {
+  const items = new Map<string, SearchItem>();
+  for (const variant of table.variants) {
+    for (const name of variant.names) {
+      const { unNumber, keywords } = variant;
+      const item = items.get(unNumber + name.en);
+      if (item) {
+        item.result.variants.push(variant);
+        continue;
+      }
+      const nameText = ` ${toSearchText(name.es)} | ${toSearchText(name.en)} `;
+      items.set(unNumber + name.en, {
+        result: { unNumber, name, variants: [variant] },
+        nameText,
+        fullText: `${nameText}${toSearchText(keywords)} ${unNumber.slice(2)} `,
+      });
+    }
+  }
+  // Common goods, which have a Spanish name, come first among equal matches.
+  return sortBy([...items.values()], ({ result }) => result.name.es === '');
+}
+
+/** Returns a search by name, keyword or number. It ignores accents, case and word order. */
+export function createAdrSearch(table: AdrTable): (query: string) => AdrSearchResult[] {
+  const items = createSearchItems(table);
+  return (query) => {
+    const words = toSearchText(parseUnNumber(query)?.slice(2) ?? query)
+      .split(' ')
+      .filter((word) => word && !IGNORED_WORDS.has(word));
+    if (words.length === 0) return [];
+    const stems = words.map((word) => word.replace(/^(.{4,}?)e?s$/, '$1'));
+
+    function getRank({ nameText, fullText }: SearchItem): number {
+      if (nameText.startsWith(` ${words.join(' ')} |`)) return 0;
+      if (words.every((word) => nameText.includes(` ${word} `))) return 1;
+      if (words.every((word) => fullText.includes(` ${word} `))) return 2;
+      return stems.every((stem) => fullText.includes(` ${stem}`)) ? 3 : 4;
+    }
+    const matches = items.filter(({ fullText }) => stems.every((stem) => fullText.includes(stem)));
+    return sortBy(matches, getRank)
+      .slice(0, MAX_RESULT_COUNT)
+      .map((item) => item.result);
+  };
+}
