@@ -40,3 +40,34 @@ export function getQrUrl(
 ): string {
   return `${shipment.publicUrl}/${kind === 'control' ? 'deca' : 'verify'}/${shipment.verifyToken}`;
 }
+
+export function getVersionPdfKey(
+  shipment: IssuedShipment,
+  kind: DocumentKind,
+  version: number,
+): string {
+  const event = shipment.events[version - 1];
+  if (!event) throw new RangeError(`Shipment ${shipment.id} has no version ${version}`);
+  return getPdfKey(event, kind);
+}
+
+/** Returns the name under which a PDF is shared. Only an earlier version carries its number. */
+export function getPdfFileName(
+  shipment: IssuedShipment,
+  kind: DocumentKind,
+  version: number,
+): string {
+  const waybillName = shipment.scope === 'international' ? 'CMR' : 'Carta de porte';
+  const suffix = version < shipment.events.length ? ` v${version}` : '';
+  return `${kind === 'control' ? 'DeCA' : waybillName} ${shipment.number}${suffix}.pdf`;
+}
+
+/** Returns the document whose QR code an inspector asks for. The DeCA covers only Spain. */
+export function getPrimaryDocumentKind(shipment: Pick<IssuedShipment, 'scope'>): DocumentKind {
+  return shipment.scope === 'national' ? 'control' : 'waybill';
+}
+
+/** Returns when the event took place. A delivery can be recorded later. */
+export function getEventTime(event: UnprintedEvent): string {
+  return event.type === 'delivered' ? event.deliveredAt : event.occurredAt;
+}
