@@ -16,6 +16,15 @@ export function CodeInput({ value, onChange, error }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
 
+  function changeText(text: string) {
+    const digits = text.replace(/\D/g, '');
+    // Typing or pasting after a whole code starts a new one.
+    const startsOver = value.length === CODE_LENGTH && digits.length > CODE_LENGTH;
+    onChange(
+      startsOver ? digits.slice(CODE_LENGTH, 2 * CODE_LENGTH) : digits.slice(0, CODE_LENGTH),
+    );
+  }
+
   function getBorderColor(index: number) {
     if (error) return colors.error;
     return index === value.length ? colors.text : colors.surface;
@@ -40,7 +49,7 @@ export function CodeInput({ value, onChange, error }: Props) {
         <TextInput
           aria-label={t('common.code')}
           value={value}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(-CODE_LENGTH))}
+          onChangeText={changeText}
           autoFocus
           caretHidden
           keyboardType="number-pad"

@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
-  tabContent: { gap: spacing.lg, paddingHorizontal: spacing.margin },
+  tabContent: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.margin },
 });

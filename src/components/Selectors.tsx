@@ -10,7 +10,7 @@ type SelectorProps<Value> = {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 function useOptionProps<Value>({ value, onChange }: SelectorProps<Value>) {
