@@ -1,0 +1,1 @@
+export { VehicleChangeScreen as default } from '@/screens/vehicle-change/VehicleChangeScreen';
