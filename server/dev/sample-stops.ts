@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { loadBundledTowns } from '../src/postal/bundled-towns.ts';
 import { replaceStops, type Stop } from '../src/stops/replace-stops.ts';
 
 type SampleStop = Omit<Stop, 'id'>;
@@ -54,7 +55,9 @@ const SAMPLE_STOPS: SampleStop[] = [
   createTruckPark('Área de descanso La Plana', 39.87, -0.09),
 ];
 
+/** Stores the sample stops, and the towns from which their routes get coordinates. */
 export async function seedSampleStops(pool: Pool): Promise<void> {
+  await loadBundledTowns(pool);
   const stops = SAMPLE_STOPS.map((stop, index) => ({ ...stop, id: `sample/${index + 1}` }));
   await replaceStops(pool, 'sample', stops);
 }

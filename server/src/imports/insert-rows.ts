@@ -8,19 +8,30 @@ export async function insertRows(
   tableName: 'stops' | 'towns' | 'town_names',
   rows: Iterable<object> | AsyncIterable<object>,
 ): Promise<number> {
-  let batch: object[] = [];
+  const statement = `INSERT INTO ${tableName}
+    SELECT * FROM json_populate_recordset(NULL::${tableName}, $1)`;
+  const iterator = (async function* () {
+    yield* rows;
+  })();
+  async function readBatch(): Promise<object[]> {
+    const batch: object[] = [];
+    while (batch.length < BATCH_SIZE) {
+      const { done, value } = await iterator.next();
+      if (done) break;
+      batch.push(value);
+    }
+    return batch;
+  }
+
   let rowCount = 0;
-  async function flushBatch() {
-    await database.query(
-      `INSERT INTO ${tableName} SELECT * FROM json_populate_recordset(NULL::${tableName}, $1)`,
-      [JSON.stringify(batch)],
-    );
+  let batch = await readBatch();
+  while (batch.length > 0) {
     rowCount += batch.length;
-    batch = [];
+    // The next batch is built while PostgreSQL stores this one.
+    [, batch] = await Promise.all([
+      database.query(statement, [JSON.stringify(batch)]),
+      readBatch(),
+    ]);
   }
-  for await (const row of rows) {
-    if (batch.push(row) === BATCH_SIZE) await flushBatch();
-  }
-  await flushBatch();
   return rowCount;
 }

@@ -19,6 +19,7 @@ export type SourceFile = AsyncDisposable & {
 
 const ZIP_SIGNATURE = '504b0304';
 const GZIP_SIGNATURE = '1f8b';
+const READ_CHUNK_SIZE = 256 * 1024;
 const PROGRESS_INTERVAL_MS = 2000;
 const NON_DATA_ENTRY_PATTERN = /\/$|(^|\/)(__MACOSX\/|\.|readme|licen[cs]e|liesmich)|\.pdf$/i;
 
@@ -43,7 +44,12 @@ export async function openSource(
       fileName,
       createStream: () =>
         Readable.from(
-          trackProgress(createReadStream(path), `Reading ${fileName}`, size, onProgress),
+          trackProgress(
+            createReadStream(path, { highWaterMark: READ_CHUNK_SIZE }),
+            `Reading ${fileName}`,
+            size,
+            onProgress,
+          ),
           { objectMode: false },
         ),
       [Symbol.asyncDispose]: deleteTemporaryFiles,

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { ErrorBody, RequiredText } from '../schemas.ts';
+import { findNearestTown, searchTowns } from './queries.ts';
 import { Latitude, Longitude, TownCandidate } from './schemas.ts';
 
 export const postalRoutes: FastifyPluginAsyncTypebox = async (app) => {
@@ -17,7 +18,9 @@ export const postalRoutes: FastifyPluginAsyncTypebox = async (app) => {
         response: { 200: Type.Object({ candidates: Type.Array(TownCandidate) }), 400: ErrorBody },
       },
     },
-    async () => ({ candidates: [] }),
+    async ({ query: { town, country = 'ES' } }) => ({
+      candidates: await searchTowns(app.pool, country.toUpperCase(), town),
+    }),
   );
 
   app.get(
@@ -29,6 +32,6 @@ export const postalRoutes: FastifyPluginAsyncTypebox = async (app) => {
         response: { 200: Type.Object({ candidate: Type.Optional(TownCandidate) }), 400: ErrorBody },
       },
     },
-    async () => ({}),
+    async ({ query }) => ({ candidate: await findNearestTown(app.pool, query) }),
   );
 };

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { ErrorBody } from '../schemas.ts';
+import { searchStops } from './search-stops.ts';
 import { StopQuery, StopSearchResult } from './schemas.ts';
 
 export const stopRoutes: FastifyPluginAsyncTypebox = async (app) => {
@@ -12,6 +13,6 @@ export const stopRoutes: FastifyPluginAsyncTypebox = async (app) => {
         response: { 200: StopSearchResult, 400: ErrorBody },
       },
     },
-    async () => ({ stops: [], isAreaCovered: false }),
+    ({ query }) => searchStops(app.pool, query),
   );
 };
