@@ -30,12 +30,16 @@ function toParty(draft: DraftShipment, role: PartyRole): Party {
   return { name, taxId: formatTaxId(taxId, address.countryCode), address: postalAddress };
 }
 
-function toGoodsLine(line: DraftGoodsLine, draft: DraftShipment, language: Language): GoodsLine {
+export function toGoodsLine(
+  line: DraftGoodsLine,
+  scope: DraftShipment['scope'],
+  language: Language,
+): GoodsLine {
   const getQuantity = (text: string) =>
     needsQuantity(line) ? getNumberValue(text, language) : undefined;
   const weightKg = getQuantity(line.weightKg);
   const amount = getQuantity(line.otherQuantity.amount);
-  const statisticalNumber = draft.scope === 'international' && line.statisticalNumber;
+  const statisticalNumber = scope === 'international' && line.statisticalNumber;
   return {
     description: line.description,
     packages: getNumberValue(line.packages, language) ?? 0,
@@ -89,7 +93,7 @@ export function toShipmentContent(
     sender: toParty(draft, 'sender'),
     recipient: toParty(draft, 'recipient'),
     contractualShipper: toParty(draft, getShipperRole(draft)),
-    goods: draft.goods.map((line) => toGoodsLine(line, draft, language)),
+    goods: draft.goods.map((line) => toGoodsLine(line, draft.scope, language)),
     claimsAdrExemption: draft.claimsAdrExemption && hasDangerousGoods(draft.goods),
     price:
       price.kind === 'amount'

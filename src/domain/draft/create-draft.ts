@@ -1,6 +1,7 @@
 import { createEmptyAdr } from '../adr/draft';
 import { HOME_COUNTRY_CODE } from '../countries';
-import type { DraftGoodsLine, DraftShipment, Fleet } from '../types';
+import { getDefaultId } from '../fleet';
+import type { DraftGoodsLine, DraftShipment } from '../types';
 import { createEmptyParty, createEmptyPlace } from './parties';
 import { createSchedule } from './schedule';
 import { STEPS, type DraftContext } from './types';
@@ -30,24 +31,13 @@ export function createGoodsLine(id: string): DraftGoodsLine {
   };
 }
 
-/** Returns this phone's default, else the account's, skipping one that was deleted. */
-function findDefaultId(
-  fleet: Fleet,
-  key: keyof Fleet['accountDefaults'],
-  records: readonly { id: string }[],
-): string | undefined {
-  return [fleet.phoneDefaults[key], fleet.accountDefaults[key]].find((defaultId) =>
-    records.some(({ id }) => id === defaultId),
-  );
-}
-
 function findOnlyId(records: readonly { id: string }[]): string | undefined {
   return records.length === 1 ? records[0]?.id : undefined;
 }
 
 export function createDraft(context: DraftContext, createId: () => string): DraftShipment {
   const { fleet, now } = context;
-  const driverId = findDefaultId(fleet, 'driverId', fleet.drivers) ?? findOnlyId(fleet.drivers);
+  const driverId = getDefaultId(fleet, 'driver') ?? findOnlyId(fleet.drivers);
   return {
     id: createId(),
     status: 'draft',
@@ -57,9 +47,8 @@ export function createDraft(context: DraftContext, createId: () => string): Draf
     origin: createEmptyPlace(HOME_COUNTRY_CODE),
     destination: createEmptyPlace(HOME_COUNTRY_CODE),
     ...createSchedule(context),
-    vehicleId:
-      findDefaultId(fleet, 'vehicleId', fleet.vehicles) ?? findOnlyId(fleet.vehicles) ?? '',
-    trailerId: findDefaultId(fleet, 'trailerId', fleet.trailers) ?? '',
+    vehicleId: getDefaultId(fleet, 'vehicle') ?? findOnlyId(fleet.vehicles) ?? '',
+    trailerId: getDefaultId(fleet, 'trailer') ?? '',
     driverIds: driverId ? [driverId] : [],
     companions: [],
     specialPermitNumber: '',

@@ -1,0 +1,190 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { Banner } from '@/components/Banner';
+import { Button, IconButton } from '@/components/Button';
+import { FormScrollView, type FormScrollViewHandle } from '@/components/FormScrollView';
+import { Screen, ScreenFooter, useGoBack } from '@/components/Screen';
+import { HStack, VStack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useConfirmDiscard } from '@/components/use-confirm-discard';
+import { useServices } from '@/contexts/services';
+import { toReturnTrip } from '@/domain/draft/duplicate';
+import { isFullySigned } from '@/domain/draft/signatures';
+import { createSuggestions } from '@/domain/draft/suggestions';
+import { STEPS } from '@/domain/draft/types';
+import type { DraftShipment, IssuedShipment } from '@/domain/types';
+import { sizes, spacing } from '@/theme';
+import { CargoStep } from './cargo/CargoStep';
+import { useAutosave } from './form/use-autosave';
+import { useDraftForm } from './form/use-draft-form';
+import { useIssue } from './form/use-issue';
+import { useSteps } from './form/use-steps';
+import { IssueFailureBanner } from './IssueFailureBanner';
+import { PassengersStep } from './passengers/PassengersStep';
+import { RouteStep } from './route/RouteStep';
+import { SignaturesStep } from './signatures/SignaturesStep';
+import { getStepName } from './step-names';
+import { useRecentShipments } from './use-recent-shipments';
+import { WizardHeader } from './WizardHeader';
+
+export type WizardProps = {
+  initialDraft: DraftShipment;
+  isStored: boolean;
+  /** The shipment that the draft was just copied from. */
+  original?: IssuedShipment;
+};
+
+export function Wizard({ initialDraft, isStored, original }: WizardProps) {
+  const { t } = useTranslation();
+  const { dialogs, haptics } = useServices();
+  const leaveScreen = useGoBack();
+  const confirmDiscard = useConfirmDiscard();
+  const scrollView = useRef<FormScrollViewHandle>(null);
+  const recentShipments = useRecentShipments(original);
+  const suggestions = useMemo(() => createSuggestions(recentShipments), [recentShipments]);
+
+  const form = useDraftForm(initialDraft);
+  const { draft } = form;
+  const steps = useSteps(form, scrollView);
+  const { step } = steps;
+  const { saveStatus, saveDraft } = useAutosave(draft, isStored);
+  const { issueShipment, isIssuing, failure } = useIssue(form, {
+    saveDraft,
+    onInvalidStep: steps.editStep,
+  });
+
+  async function closeWizard() {
+    if (isIssuing) return;
+    const status = await saveDraft();
+    if (status === 'failed' && !(await confirmDiscard())) return;
+    if (status === 'saved') dialogs.showToast(t('wizard.draftSaved'));
+    leaveScreen();
+  }
+
+  const handleBackButton = useLatestCallback(() => {
+    if (step === STEPS.route) void closeWizard();
+    else if (!isIssuing) steps.goBack();
+    return true;
+  });
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackButton);
+      return () => subscription.remove();
+    }, [handleBackButton]),
+  );
+
+  function showReturnTrip() {
+    haptics.playFeedback('selection');
+    form.actions.updateDraft(toReturnTrip);
+  }
+
+  function showSummaryErrors() {
+    haptics.playFeedback('error');
+    dialogs.showToast(t('wizard.summary.completeFirst'));
+    form.revealErrors(STEPS.cargo);
+    scrollView.current?.scrollToTop();
+  }
+
+  const isLastStep = step === STEPS.signatures;
+  const stepProps = { section: form.getSection(step), context: form.context, suggestions };
+  const errorCount = Object.keys(stepProps.section.errors).length;
+
+  return (
+    <Screen>
+      <WizardHeader
+        step={step}
+        incompleteSteps={steps.incompleteSteps}
+        saveStatus={saveStatus}
+        onClose={closeWizard}
+      />
+      <FormScrollView ref={scrollView}>
+        <VStack gap={spacing.lg} style={isIssuing && styles.locked}>
+          <HStack wraps style={styles.titleRow}>
+            <Text variant="title">{t(`wizard.steps.${getStepName(step)}`)}</Text>
+            {isLastStep && original && !draft.correctsShipmentId && (
+              <Button
+                variant="secondary"
+                isCompact
+                icon="swap-vertical"
+                label={t('wizard.summary.returnTrip')}
+                onPress={showReturnTrip}
+              />
+            )}
+          </HStack>
+          {step === STEPS.route && <RouteStep {...stepProps} />}
+          {step === STEPS.passengers && <PassengersStep {...stepProps} />}
+          {step === STEPS.cargo && <CargoStep {...stepProps} />}
+          {isLastStep && (
+            <SignaturesStep
+              form={form}
+              recentShipments={recentShipments}
+              onEditStep={steps.editStep}
+              onIncomplete={showSummaryErrors}
+            />
+          )}
+        </VStack>
+      </FormScrollView>
+      <ScreenFooter>
+        <VStack gap={spacing.sm} style={styles.fill}>
+          {isLastStep && failure !== undefined ? (
+            <IssueFailureBanner error={failure} />
+          ) : (
+            saveStatus === 'failed' && (
+              <Banner
+                tone="error"
+                title={t('common.saveFailed')}
+                action={{ label: t('common.retry'), onPress: saveDraft }}
+              />
+            )
+          )}
+          <HStack gap={10} style={styles.buttons}>
+            {step > STEPS.route && (
+              <Button
+                variant="secondary"
+                label={t('common.back')}
+                isDisabled={isIssuing}
+                onPress={steps.goBack}
+              />
+            )}
+            {isLastStep ? (
+              <Button
+                label={t(isIssuing ? 'wizard.issuing' : 'wizard.issue')}
+                isDisabled={!isFullySigned(draft)}
+                isLoading={isIssuing}
+                onPress={issueShipment}
+                style={styles.fill}
+              />
+            ) : (
+              <Button
+                label={t(steps.returnsToSummary ? 'common.done' : 'common.next')}
+                isDisabled={errorCount > 0}
+                onPress={steps.goForward}
+                style={styles.fill}
+              />
+            )}
+            {errorCount > 0 && (
+              <IconButton
+                icon="alert-circle"
+                variant="destructive"
+                label={t('wizard.showErrors', { count: errorCount })}
+                onPress={() => scrollView.current?.scrollToFirstError()}
+                style={styles.errorButton}
+              />
+            )}
+          </HStack>
+        </VStack>
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  locked: { pointerEvents: 'none', opacity: 0.5 },
+  titleRow: { justifyContent: 'space-between' },
+  buttons: { alignItems: 'stretch' },
+  errorButton: { width: sizes.button, height: sizes.button },
+});

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/Row';
+import { FieldRow } from '@/components/TextField';
+import { useColors, useLanguage } from '@/contexts/settings';
+import { formatAdrLine } from '@/domain/adr/line';
+import { needsQuantity, toGoodsLine } from '@/domain/draft/content';
+import { joinParts } from '@/domain/text';
+import type { DraftGoodsLine, DraftShipment } from '@/domain/types';
+import { radius, spacing } from '@/theme';
+import { useGoodsSummary } from '../cargo/use-goods-summary';
+import { NumberField } from '../fields/NumberField';
+import { getSubsection, useFields, type FormSection } from '../form/form-section';
+
+type Props = {
+  section: FormSection<DraftGoodsLine>;
+  scope: DraftShipment['scope'];
+  onEdit(): void;
+};
+
+/** A goods line whose quantities, which are what changes between repeats, are edited in place. */
+export function GoodsSummary({ section, scope, onEdit }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const colors = useColors();
+  const { formatPackages } = useGoodsSummary();
+  const line = section.values;
+  const weightBinding = useFields(section).bindText('weightKg');
+  const amountBinding = useFields(getSubsection(section, 'otherQuantity')).bindText('amount');
+  const [hasOtherQuantity] = useState(line.otherQuantity.amount !== '');
+  const goods = toGoodsLine(line, scope, language);
+  const fieldProps = {
+    returnKeyType: 'done' as const,
+    style: [styles.field, { backgroundColor: colors.background }],
+  };
+
+  return (
+    <View>
+      <Row
+        title={joinParts([goods.description, formatPackages(goods)]) || t('wizard.goods.title')}
+        subtitle={formatAdrLine(goods)}
+        isStrong
+        onPress={onEdit}
+      />
+      {needsQuantity(line) && (
+        <FieldRow>
+          <NumberField
+            {...weightBinding}
+            {...fieldProps}
+            label={t('wizard.goods.weight')}
+            unit="kg"
+          />
+          {hasOtherQuantity && (
+            <NumberField
+              {...amountBinding}
+              {...fieldProps}
+              label={t(`wizard.goods.units.${line.otherQuantity.unit}`)}
+            />
+          )}
+        </FieldRow>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    borderRadius: radius.inset,
+    paddingHorizontal: spacing.md,
+    marginBottom: spacing.md,
+  },
+});
