@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
 import type { Crypto } from '@/services';
 
 /** The same `seed` gives the same sequence of ids and random bytes. */
-export function createMemoryCrypto(seed: string = randomUUID()): Crypto {
+export function createMemoryCrypto(seed = String(Math.random())): Crypto {
+  // Not an import, because the dev entries bundle the memory server, whose default this is.
+  const { createHash } = process.getBuiltinModule('node:crypto');
   let drawCount = 0;
 
   function drawBytes(byteCount: number): Buffer {

@@ -1,13 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { MailDev } from 'maildev';
 import { waitUntil } from './wait-until';
 
 export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 
 /** Starts an SMTP server on loopback that keeps what it receives. `webPort` adds its web page. */
 export async function startInbox({ smtpPort, webPort }: { smtpPort: number; webPort?: number }) {
+  // An ES module, which the CommonJS that tsx and Playwright compile to cannot require.
+  const { MailDev } = await import('maildev');
   const mailDirectory = await mkdtemp(path.join(tmpdir(), 'arriero-inbox-'));
   const mailDev = new MailDev({
     smtp: smtpPort,

@@ -20,7 +20,7 @@ type PreviewServerOptions = {
 export async function startPreviewServer({ port, apiUrl, printer, bundle }: PreviewServerOptions) {
   const app = express();
   app.use(PREVIEW_PATHS.api, createProxyMiddleware({ target: apiUrl }));
-  app.use(createProxyMiddleware({ target: apiUrl, pathFilter: ['/deca/', '/verify/'] }));
+
   app.use(
     PREVIEW_PATHS.pdfJs,
     express.static(path.dirname(require.resolve('pdfjs-dist/package.json'))),

@@ -1,0 +1,7 @@
+export {
+  advanceTime,
+  pickDate,
+  renderApp,
+  type RenderAppOptions,
+  type TestApp,
+} from './render-app';

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { DraftShipment } from '@/domain/types';
+import { createSampleDraft } from '../sample-draft';
+import { advanceTime, renderApp, type RenderAppOptions, type TestApp } from './render-app';
+
+// These drive the English screens.
+
+export async function findStep(step: number) {
+  return screen.findByText(`Step ${step} of 4`);
+}
+
+export async function openNewDraft(options: RenderAppOptions = {}) {
+  const app = await renderApp({ initialUrl: '/wizard/new', ...options });
+  await findStep(1);
+  return app;
+}
+
+/** Opens a stored draft of the national sample, complete and unsigned unless overridden. */
+export async function openDraft(overrides: Partial<DraftShipment>, options: RenderAppOptions = {}) {
+  const draft = createSampleDraft(overrides);
+  const shipments = [draft, ...(options.shipments ?? [])];
+  const app = await renderApp({ initialUrl: `/wizard/${draft.id}`, ...options, shipments });
+  await screen.findByText(/^Step \d of 4$/);
+  return { ...app, draft };
+}
+
+export async function loadStoredDrafts(app: TestApp): Promise<DraftShipment[]> {
+  const account = app.getAccount();
+  const { summaries } = account.store.getState();
+  const shipments = await Promise.all(summaries.map(({ id }) => account.loadShipment(id)));
+  return shipments.filter((shipment) => shipment?.status === 'draft');
+}
+
+export function getField(label: string, index = 0) {
+  const field = screen.getAllByLabelText(label)[index];
+  if (!field) throw new Error(`No field labelled "${label}" at index ${index}`);
+  return field;
+}
+
+/** Focuses a field and sets its text. The field keeps the focus. */
+export async function typeText(label: string, text: string, index = 0) {
+  await fireEvent(getField(label, index), 'focus');
+  await fireEvent.changeText(getField(label, index), text);
+}
+
+export async function fillField(label: string, text: string, index = 0) {
+  await typeText(label, text, index);
+  await fireEvent(getField(label, index), 'blur');
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}
+
+/** Draws one stroke through `points` on the open signature pad. */
+export async function drawStroke(...points: [x: number, y: number][]) {
+  const canvas = await screen.findByLabelText('Signing area');
+  for (const [index, [x, y]] of points.entries()) {
+    const nativeEvent = { identifier: 0, pageX: x, pageY: y, locationX: x, locationY: y };
+    await fireEvent(canvas, index === 0 ? 'responderGrant' : 'responderMove', { nativeEvent });
+  }
+}
+
+export async function signOnPad() {
+  await drawStroke([100, 150], [200, 50], [300, 150], [500, 60]);
+  await pressButton('Accept');
+}
