@@ -1,1 +1,77 @@
-export const stops = {};
+export const stops = {
+  chooseTrip: 'Choose a trip',
+  departure: 'Leaving {{day}} at {{time}}',
+  distance: 'km {{distanceKm}}',
+  arrival: 'arrive about {{time}}',
+  arrivalOnDay: 'arrive {{day}} about {{time}}',
+  kinds: { all: 'All', parking: 'Parking', restaurant: 'Restaurants', hotel: 'Hotels' },
+  unnamed: { parking: 'Truck parking', restaurant: 'Restaurant', hotel: 'Hotel' },
+  filter: {
+    kind: 'Kind of stop',
+    stretch: 'Distance and arrival time',
+    wholeRoute: 'The whole route',
+    fromDistance: 'From km {{distanceKm}}',
+  },
+  hours: {
+    unknown: 'Hours unknown',
+    opensAt: 'Opens at {{time}}',
+    openUntil: 'Open until {{time}}',
+    openAllDay: 'Open 24 hours',
+    localTime: '{{time}} local time',
+  },
+  secure: 'Secure',
+  truckEntrance: 'Truck entrance',
+  secureWithEntrance: 'Secure · truck entrance',
+  entranceUnknown: 'Entrance unknown',
+  security: {
+    certified: 'Certified',
+    guard: 'Guard',
+    cctv: 'Cameras',
+    accessControl: 'Access control',
+    fence: 'Fenced',
+    lighting: 'Lit',
+  },
+  onRoute: 'On the route',
+  offRoute: '{{offsetKm}} km off the straight line',
+  marker: '{{name}} on the map',
+  navigateTo: 'Navigate to {{name}}',
+  leadsToEntrance: 'Navigate takes you to the truck entrance.',
+  leadsToSite: 'Only the site’s position is known, not its entrance.',
+  noMapsApp: 'No maps app could be opened. Install one and try again.',
+  searching: 'Looking for stops along the route',
+  searchWithin: 'Search within {{radiusKm}} km',
+  method:
+    'The nearest stops within {{radiusKm}} km of a point every {{spacingKm}} km, in a straight line at {{speedKmh}} km/h. Car parks and closed places are left out.',
+  credits: '© OpenStreetMap contributors · Road authorities’ DATEX II data · GeoNames',
+  noMap: 'This version of the app has no map. The list and Navigate work as usual.',
+  locationDenied: 'Location is off for Arriero, so the map does not show where you are.',
+  earlierResults: 'These stops are from your last search.',
+  noTrip: {
+    title: 'No trip today',
+    chooseMessage: 'Choose a shipment to see where to park, eat and sleep along its route.',
+    createMessage: 'Create a shipment to see where to park, eat and sleep along its route.',
+    create: 'New shipment',
+  },
+  offline: {
+    title: 'Needs connection',
+    message: 'Stops will load when signal returns.',
+  },
+  error: {
+    title: 'Stops did not load',
+    message: 'The server had a problem. Try again in a moment.',
+  },
+  unknownTown: {
+    title: 'Town not on the map',
+    message:
+      'We could not find “{{town}}”. To plan this trip, start a draft with a larger town nearby.',
+  },
+  noneNearby: {
+    title: 'No stops nearby',
+    message: 'We found nothing open within {{radiusKm}} km of the points along the route.',
+  },
+  noData: {
+    title: 'No data for this area',
+    message: 'Arriero has no parking, restaurants or hotels listed along this route yet.',
+  },
+  noMatch: { title: 'No stops match', action: 'Show all stops' },
+};
