@@ -71,6 +71,7 @@ export function findSelections(adr: DraftAdr, variants: AdrVariant[]): AdrSelect
   if (adr.source !== 'table') return [];
   return listSelections(variants).filter(
     ({ variant, name }) =>
+      (name.es === '' || name.es === adr.technicalName) &&
       (name.en === '' || name.en === adr.englishName) &&
       adr.isProhibited === (variant.status === 'prohibited') &&
       VARIANT_FIELDS.every(

@@ -19,6 +19,7 @@ export const dangerousGoods = {
   tunnel: 'Tunnel {{tunnelCode}}',
   category: 'Category {{category}}',
   specialProvision640: 'Provision 640{{letter}}',
+  classificationCode: 'Code {{code}}',
   labels_one: 'Label {{labels}}',
   labels_other: 'Labels {{labels}}',
   hazardLabel: 'Hazard label {{label}}',

@@ -21,6 +21,7 @@ export const dangerousGoods: typeof english = {
   tunnel: 'Túnel {{tunnelCode}}',
   category: 'Categoría {{category}}',
   specialProvision640: 'Disposición 640{{letter}}',
+  classificationCode: 'Código {{code}}',
   labels_one: 'Etiqueta {{labels}}',
   labels_other: 'Etiquetas {{labels}}',
   hazardLabel: 'Etiqueta de peligro {{label}}',

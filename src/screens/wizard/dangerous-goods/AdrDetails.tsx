@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/Card';
-import { AddRow, SwitchRow } from '@/components/Row';
+import { Row, SwitchRow } from '@/components/Row';
 import { isEnvironmentalEntry } from '@/domain/adr/line';
+import { useUnfolded } from '../fields/use-unfolded';
 import type { AdrFieldsProps } from './adr-fields-props';
 import { AdrTextField } from './AdrTextField';
 
@@ -20,16 +20,17 @@ export function AdrDetails({ unNumber, ...props }: AdrFieldsProps & { unNumber: 
   const flags = (['isWaste', 'isEnvironmentallyHazardous', 'isEmptyUncleaned'] as const).filter(
     (flag) => flag !== 'isEnvironmentallyHazardous' || !isEnvironmentalEntry(unNumber),
   );
-  const [isUnfolded, setIsUnfolded] = useState(
-    adr.furtherEntries !== '' || flags.some((flag) => adr[flag]),
+  const [isUnfolded, setIsUnfolded] = useUnfolded(
+    false,
+    hint !== undefined || adr.furtherEntries !== '' || flags.some((flag) => adr[flag]),
   );
 
-  if (!isUnfolded && !hint) {
+  if (!isUnfolded) {
     return (
       <>
         <Divider />
-        <AddRow
-          title={t('dangerousGoods.fields.moreDetails')}
+        <Row
+          subtitle={t('dangerousGoods.fields.moreDetails')}
           onPress={() => setIsUnfolded(true)}
         />
       </>

@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from '@/components/Card';
-import { ChoiceSheet, type Choice } from '@/components/ChoiceSheet';
 import { HAZARD_LABELS } from '@/components/hazard/label-designs';
-import { SelectField } from '@/components/SelectField';
 import { Text } from '@/components/Text';
 import { FieldRow } from '@/components/TextField';
 import { TRANSPORT_CATEGORIES } from '@/domain/adr/exemption';
 import { spacing } from '@/theme';
+import { ChoiceField } from '../fields/ChoiceField';
 import type { AdrFieldsProps } from './adr-fields-props';
 import { LabelsField } from './LabelsField';
 
@@ -30,30 +28,6 @@ const HAZARD_CLASSES = [
 const CLASSES_WITH_PACKING_GROUP = ['3', '4.1', '4.2', '4.3', '5.1', '6.1', '8'];
 const PACKING_GROUPS = ['I', 'II', 'III'] as const;
 const TUNNEL_CODES = ['B', 'B1000C', 'B/D', 'B/E', 'C', 'C5000D', 'C/D', 'C/E', 'D', 'D/E', 'E'];
-
-type ChoiceFieldProps<Value> = {
-  label: string;
-  value: Value;
-  choices: Choice<Value>[];
-  error?: string;
-  onChoose(value: Value): void;
-};
-
-function ChoiceField<Value extends string>({ label, error, ...props }: ChoiceFieldProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <SelectField
-        label={label}
-        text={props.choices.find((choice) => choice.value === props.value)?.title}
-        error={error}
-        onPress={() => setIsOpen(true)}
-        style={styles.field}
-      />
-      <ChoiceSheet {...props} title={label} isOpen={isOpen} onClose={() => setIsOpen(false)} />
-    </>
-  );
-}
 
 const toChoice = <Value extends string>(value: Value) => ({ value, title: value });
 
@@ -82,13 +56,15 @@ export function ManualFields(props: AdrFieldsProps) {
             subtitle: t(`dangerousGoods.classes.${name}`),
           }))}
           error={errors['adr.hazardClass']}
-          onChoose={changeHazardClass}
+          style={styles.field}
+          onChange={changeHazardClass}
         />
         <ChoiceField
           label={t('dangerousGoods.fields.packingGroup')}
           value={adr.packingGroup}
           choices={[...PACKING_GROUPS.map(toChoice), noneChoice]}
-          onChoose={(packingGroup) => onChange({ packingGroup })}
+          style={styles.field}
+          onChange={(packingGroup) => onChange({ packingGroup })}
         />
       </FieldRow>
       {!adr.packingGroup && CLASSES_WITH_PACKING_GROUP.includes(adr.hazardClass) && (
@@ -108,13 +84,15 @@ export function ManualFields(props: AdrFieldsProps) {
             { value: '-', title: t('dangerousGoods.fields.noTunnelRestriction') },
           ]}
           error={errors['adr.tunnelCode']}
-          onChoose={(tunnelCode) => onChange({ tunnelCode })}
+          style={styles.field}
+          onChange={(tunnelCode) => onChange({ tunnelCode })}
         />
         <ChoiceField
           label={t('dangerousGoods.fields.transportCategory')}
           value={adr.transportCategory}
           choices={TRANSPORT_CATEGORIES.map(toChoice)}
-          onChoose={(transportCategory) => onChange({ transportCategory })}
+          style={styles.field}
+          onChange={(transportCategory) => onChange({ transportCategory })}
         />
       </FieldRow>
     </>

@@ -26,10 +26,15 @@ export function VariantChoices({ variants, onChoose }: VariantChoicesProps) {
     letter && t('dangerousGoods.specialProvision640', { letter });
   const formatLabels = ({ labels }: AdrVariant) =>
     t('dangerousGoods.labels', { count: labels.length, labels: labels.join(' + ') });
-  const distinctions = [formatGroup, formatLabels, formatProvision].filter(
-    (format) => new Set(variants.map(format)).size > 1,
-  );
-  const hasDifferentNames = new Set(variants.map(formatNames)).size > 1;
+  const formatCode = ({ classificationCode: code }: AdrVariant) =>
+    t('dangerousGoods.classificationCode', { code });
+  const isDistinctive = (format: (variant: AdrVariant) => string) =>
+    new Set(variants.map(format)).size > 1;
+
+  const hasDifferentNames = isDistinctive(formatNames);
+  const distinctions = [formatGroup, formatLabels, formatProvision].filter(isDistinctive);
+  const hasDifferentTexts = hasDifferentNames || isDistinctive(({ description }) => description.en);
+  if (distinctions.length === 0 && !hasDifferentTexts) distinctions.push(formatCode);
 
   return (
     <Card>
