@@ -1,5 +1,5 @@
 import { HOME_COUNTRY_CODE, getCountryName } from '@/domain/countries';
-import { getStatus } from '@/domain/lifecycle';
+import { getStatus, getTotalWeightKg } from '@/domain/lifecycle';
 import { formatNumber, formatWeight } from '@/domain/number-format';
 import { joinParts } from '@/domain/text';
 import type { GoodsLine, Language, Party, Person, Place, PrintableShipment } from '@/domain/types';
@@ -66,9 +66,10 @@ export function formatPackaging(
   return PACKAGING_NAMES[language][`${packagingType}_${getPluralForm(packages)}`];
 }
 
-/** An empty, uncleaned line has no quantity (ADR 5.4.1.1.6). */
-export function formatLineWeight({ weightKg, adr }: GoodsLine): string {
-  return weightKg === undefined || adr?.isEmptyUncleaned ? '' : formatWeight(weightKg, 'es');
+/** An empty, uncleaned line has no quantity (ADR 5.4.1.1.6), so it adds nothing. */
+export function formatGoodsWeight(goods: GoodsLine[]): string {
+  const weightKg = getTotalWeightKg(goods.filter((line) => !line.adr?.isEmptyUncleaned));
+  return weightKg > 0 ? formatWeight(weightKg, 'es') : '—';
 }
 
 export function formatQuantity({ amount, unit }: NonNullable<GoodsLine['otherQuantity']>): string {

@@ -36,12 +36,12 @@ export const WAYBILL_CSS = `${SHARED_CSS}
   .facts b { font-size: 17px; }
   .lead { font-size: 15.5px; }
   .plate { font-size: 20px; }
-  section { padding-top: 13px; }
+  section { padding-top: 12px; }
   .heading { padding: 5px 0 3px; }
   .goods-row { padding: 3px 0; }
   .goods-total { padding-top: 4px; }
   .columns > .row > section + section { margin-left: 24px; }
   .facts > div { margin-right: 26px; }
-  .signature-area { height: 70px; }
+  .signature-area { height: 64px; }
   .clauses { font-size: 10px; }
 `;

@@ -9,7 +9,7 @@ const BASE_CSS = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-text-size-adjust: none; }
   body { width: 793px; color: #121212; font-family: Inter, sans-serif; line-height: 1.35;
-    overflow-wrap: break-word; }
+    overflow-wrap: break-word; text-rendering: geometricPrecision; }
   .keep { page-break-inside: avoid; }
   .row { display: flex; }
   .row > * { min-width: 0; }
@@ -29,7 +29,9 @@ const BASE_CSS = `
 `;
 
 export function renderPage(css: string, body: Html): string {
-  const styles = createFontFaces(body.source) + BASE_CSS + css;
+  // WebKit embeds a fallback font for the line breaks of the templates' source.
+  const markup = body.source.replace(/\n */g, ' ');
+  const styles = createFontFaces(markup) + BASE_CSS + css;
   const head = `<meta charset="utf-8"><style>${styles}</style>`;
-  return `<!doctype html><html lang="es"><head>${head}</head><body>${body.source}</body></html>`;
+  return `<!doctype html><html lang="es"><head>${head}</head><body>${markup}</body></html>`;
 }

@@ -4,6 +4,8 @@ import type { PrintableShipment } from '@/domain/types';
 const REDACTION_MARK = '[dato personal omitido]';
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 const MIN_ID_LENGTH = 5;
+/** As in "de", "del" and "van". */
+const MAX_PARTICLE_LENGTH = 3;
 
 function compactText(text: string): string {
   return toSearchText(text).replace(/ /g, '');
@@ -12,10 +14,10 @@ function compactText(text: string): string {
 /** "Marta Ibáñez Roca" is also written "Marta Ibáñez". A first name alone could be a town. */
 function listNameForms(name: string): string[] {
   const words = toSearchText(name).split(' ');
-  return words
-    .map((_, index) => words.slice(0, index + 1))
-    .filter((form) => form.length === words.length || (form.length > 1 && form.at(-1)!.length > 3))
-    .map((form) => form.join(''));
+  return words.flatMap((word, index) => {
+    const endsWithSurname = index > 0 && word.length > MAX_PARTICLE_LENGTH;
+    return endsWithSurname || index === words.length - 1 ? words.slice(0, index + 1).join('') : [];
+  });
 }
 
 /** A self-employed party's name and tax ID are required on the document, so they are not private. */

@@ -1,10 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { formatAdrLines } from '@/domain/adr/line';
-import { getTotalWeightKg } from '@/domain/lifecycle';
-import { formatNumber, formatWeight } from '@/domain/number-format';
+import { formatNumber } from '@/domain/number-format';
 import type { GoodsLine, PrintableShipment } from '@/domain/types';
-import { formatLineWeight, formatOtherQuantity, formatPackaging, getPluralForm } from '../format';
+import { formatGoodsWeight, formatOtherQuantity, formatPackaging, getPluralForm } from '../format';
 import { html, type Content, type Html } from '../html';
 import { renderExemption } from '../sections/exemption';
 import { isTooLongForColumn, renderLines, renderList } from '../sections/layout';
@@ -49,10 +48,12 @@ function renderAmount(amount: Content): Html {
   return html`<p class="numeric">${amount}</p>`;
 }
 
-function renderWeight(weight: string, isEstimated: boolean): Html {
-  return renderAmount(
-    html`<b>${weight || '—'}</b> ${isEstimated && html`<br />${renderCaption('estimated')}`}`,
-  );
+function renderWeight(goods: GoodsLine[]): Html {
+  const isEstimated = goods.some((line) => line.isWeightEstimated);
+  return renderAmount([
+    html`<b>${formatGoodsWeight(goods)}</b>`,
+    isEstimated && html`<br />${renderCaption('estimated')}`,
+  ]);
 }
 
 function renderPackaging(line: GoodsLine): Html {
@@ -79,7 +80,7 @@ function renderGoodsLine(line: GoodsLine): Html {
       8: renderPackaging(line),
       9: renderLines(html`<b>${getCellText(9)}</b>`, !isVolume && otherQuantity),
       10: getCellText(10),
-      11: renderWeight(formatLineWeight(line), line.isWeightEstimated),
+      11: renderWeight([line]),
       12: isVolume && renderAmount(otherQuantity),
     },
     [
@@ -89,32 +90,33 @@ function renderGoodsLine(line: GoodsLine): Html {
   );
 }
 
-function renderTable(goods: GoodsLine[], rows: Html[]): Html {
-  const labels = GOODS_BOX_NUMBERS.map((number) => [number, renderBoxLabel(number, html`<br />`)]);
-  const total = renderRow({
+function renderTotal(goods: GoodsLine[]): Html {
+  return renderRow({
     7: renderAmount(html`<b>${formatNumber(sumBy(goods, 'packages'), 'es')}</b>`),
     9: html`<b>Total</b>`,
-    11: renderWeight(
-      formatWeight(getTotalWeightKg(goods), 'es'),
-      goods.some((line) => line.isWeightEstimated),
-    ),
+    11: renderWeight(goods),
   });
-  return renderList(
-    renderRow(Object.fromEntries(labels) as Cells),
-    rows,
-    goods.length > 1 && total,
-  );
+}
+
+function renderTable(rows: Html[], total: Content): Html {
+  const labels = GOODS_BOX_NUMBERS.map((number) => [number, renderBoxLabel(number, html`<br />`)]);
+  return renderList(renderRow(Object.fromEntries(labels) as Cells), rows, total);
 }
 
 /**
  * Returns boxes 6 to 12. A long list moves to continuation sheets, as on the paper form, so that
  * the first page keeps all 24 boxes with the signatures.
  */
-export function renderCmrGoods(shipment: PrintableShipment): { boxes: Html; continuation?: Html } {
+export function renderCmrGoods(shipment: PrintableShipment): {
+  boxes: Content;
+  continuation?: Html;
+} {
   const { goods } = shipment;
   const exemption = renderExemption(shipment);
-  const list = html`${renderTable(goods, goods.map(renderGoodsLine))}
-  ${exemption && renderBand(html`<div class="cell">${exemption}</div>`)}`;
+  const list = [
+    renderTable(goods.map(renderGoodsLine), goods.length > 1 && renderTotal(goods)),
+    exemption && renderBand(html`<div class="cell">${exemption}</div>`),
+  ];
   if (fitsFirstPage(shipment)) return { boxes: list };
 
   const reference = renderLines(
@@ -122,7 +124,10 @@ export function renderCmrGoods(shipment: PrintableShipment): { boxes: Html; cont
     goods.some((line) => line.unNumber) && html`<b>ADR: ${formatPhrase('dangerousGoods')}</b>`,
   );
   return {
-    boxes: renderTable(goods, [renderBand(html`<div class="cell box">${reference}</div>`)]),
+    boxes: renderTable(
+      [renderBand(html`<div class="cell box">${reference}</div>`)],
+      renderTotal(goods),
+    ),
     continuation: html`<div class="continuation">
       <h2>CMR ${shipment.number} · ${formatPhrase('continuation')}</h2>
       ${list}

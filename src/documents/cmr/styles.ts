@@ -20,14 +20,13 @@ export const CMR_CSS = `
   header + .band, .cancellation + .band { page-break-inside: auto; }
   .band .row > .cell + .cell, .band .row > .stack + .stack { border-left: 1px solid; }
   .stack, .cell { flex: 1; }
-  .stack { display: flex; flex-direction: column; }
-  .stack > .cell { flex: auto; }
   .stack > .cell + .cell { border-top: 1px solid; }
   .cell { padding: 3px 6px 4px; }
   .box { min-height: 38px; }
   .label { margin-bottom: 2px; font-size: 9px; font-weight: 400; }
   .box-number { margin-right: 3px; font-size: 11px; }
   .plates { margin: 5px 0 3px; }
+  .plates > :first-child { margin-right: 10px; }
   .signature-area { height: 58px; }
   .clauses { padding-top: 6px; font-size: 8.5px; }
 

@@ -1,9 +1,8 @@
 import { formatAdrLines } from '@/domain/adr/line';
-import { getTotalWeightKg } from '@/domain/lifecycle';
-import { formatNumber, formatWeight } from '@/domain/number-format';
+import { formatNumber } from '@/domain/number-format';
 import { joinParts } from '@/domain/text';
 import type { GoodsLine, PrintableShipment } from '@/domain/types';
-import { formatLineWeight, formatOtherQuantity, formatPackaging } from '../format';
+import { formatGoodsWeight, formatOtherQuantity, formatPackaging } from '../format';
 import { html, type Content, type Html } from '../html';
 import { renderLines, renderList } from './layout';
 
@@ -33,7 +32,7 @@ function getCells(line: GoodsLine, scope: PrintableShipment['scope']): Omit<Cell
     ),
     packages: joinParts([formatNumber(line.packages, 'es'), formatPackaging(line, 'es')], ' '),
     weight: renderLines(
-      html`<b>${formatLineWeight(line) || '—'}</b>`,
+      html`<b>${formatGoodsWeight([line])}</b>`,
       line.isWeightEstimated && renderLabel('peso estimado'),
       formatOtherQuantity(line),
     ),
@@ -55,7 +54,7 @@ export function renderGoods({ goods, scope }: PrintableShipment): Html {
   const total = html`<div class="goods-total lead">
     <div class="row">
       <p class="fill">${isEstimated ? 'Peso total estimado' : 'Peso total'}</p>
-      <p>${formatWeight(getTotalWeightKg(goods), 'es')}</p>
+      <p>${formatGoodsWeight(goods)}</p>
     </div>
   </div>`;
   return html`<section>
