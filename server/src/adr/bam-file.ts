@@ -106,7 +106,7 @@ function splitConditionalLabels(variant: AdrVariant): AdrVariant[] {
 }
 
 export function isBamFile(text: string): boolean {
-  return /^\s*S_UNNR\b/.test(text);
+  return /^.*\bS_UNNR\b/.test(text.trimStart());
 }
 
 /** Parses the ADR export of BAM's Datenbank GEFAHRGUT. It keeps no German text. */

@@ -6,7 +6,16 @@ export function createLineError(lineNumber: number, cause: string): Error {
   return new Error(`Line ${lineNumber}: ${cause}`);
 }
 
-/** Returns the rows that are not blank, with their cells' whitespace collapsed. */
+/** Text pasted from a PDF brings line breaks, soft hyphens and zero-width spaces. */
+function cleanCell(cell: string): string {
+  return cell
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the rows that are not blank. */
 export function parseDelimitedRows(text: string, options: Options): DelimitedRow[] {
   const rows: DelimitedRow[] = [];
   parse(text, {
@@ -14,7 +23,7 @@ export function parseDelimitedRows(text: string, options: Options): DelimitedRow
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     on_record(record, { lines }) {
-      const cells = record.map((cell) => cell.normalize('NFC').replace(/\s+/g, ' ').trim());
+      const cells = record.map(cleanCell);
       if (cells.some(Boolean)) rows.push({ lineNumber: lines, cells });
       return null;
     },

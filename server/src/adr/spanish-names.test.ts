@@ -4,6 +4,7 @@ import { parseSpanishNames } from './spanish-names.ts';
 test.each([
   ['commas', 'un_number,spanish_name\n0004,"PICRATO AMÓNICO, SECO"\n'],
   ['semicolons and CRLF', 'Nº ONU;Designación\r\nUN 0004;PICRATO AMÓNICO, SECO\r\n;\r\n'],
+  ['an untranslated row and a soft hyphen', 'onu;nombre\n0005;\n0004;PI\u00adCRATO AMÓNICO, SECO'],
   ['tabs and a shortened number', 'Nombre\tONU\n PICRATO  AMÓNICO, SECO\t4'],
   ['a title and another column', 'Tabla A\n\nonu;clase;nombre\n0004;1;PICRATO AMO\u0301NICO, SECO'],
 ])('a CSV with %s is read', (_title, text) => {

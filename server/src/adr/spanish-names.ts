@@ -54,7 +54,6 @@ export function parseSpanishNames(text: string): SpanishName[] {
     from_line: header.lineNumber + 1,
     trim: true,
   });
-  if (rows.length === 0) throw createLineError(header.lineNumber, 'no names follow the header');
 
   const namesByKey = new Map<string, SpanishName>();
   for (const { lineNumber, cells } of rows) {
@@ -70,13 +69,16 @@ export function parseSpanishNames(text: string): SpanishName[] {
     const unNumber = parseUnNumberCell(getCell('unNumber'));
     if (!unNumber) throw createLineError(lineNumber, `"${getCell('unNumber')}" is not a UN number`);
     const [spanishName, englishName] = [getCell('spanishName'), getCell('englishName')];
+    // A list can be imported while it is only partly translated.
+    if (!spanishName) continue;
     if (
       spanishName.length > MAX_NAME_LENGTH ||
       !/^(?=.*\p{L}{3})[^\p{C}\uFFFD]+$/u.test(spanishName)
     ) {
       throw createLineError(
         lineNumber,
-        `the Spanish name of ${unNumber} must be text of up to ${MAX_NAME_LENGTH} characters`,
+        `the Spanish name of ${unNumber} must be words of up to ${MAX_NAME_LENGTH} characters, ` +
+          'without control characters',
       );
     }
     const key = unNumber + toNameKey(englishName);
@@ -90,5 +92,6 @@ export function parseSpanishNames(text: string): SpanishName[] {
     }
     namesByKey.set(key, { lineNumber, unNumber, spanishName, englishName });
   }
+  if (namesByKey.size === 0) throw createLineError(header.lineNumber, 'no names follow the header');
   return [...namesByKey.values()];
 }

@@ -12,6 +12,10 @@ type SearchItem = { result: AdrSearchResult; nameText: string; fullText: string 
 const MAX_RESULT_COUNT = 50;
 const IGNORED_WORDS = new Set(['de', 'del', 'la', 'el', 'en', 'para', 'of', 'un', 'onu']);
 
+function includesAll(text: string, parts: string[]): boolean {
+  return parts.every((part) => text.includes(part));
+}
+
 function createSearchItems(table: AdrTable): SearchItem[] {
   const items = new Map<string, SearchItem>();
   for (const variant of table.variants) {
@@ -43,14 +47,17 @@ export function createAdrSearch(table: AdrTable): (query: string) => AdrSearchRe
       .filter((word) => word && !IGNORED_WORDS.has(word));
     if (words.length === 0) return [];
     const stems = words.map((word) => word.replace(/^(.{4,}?)e?s$/, '$1'));
+    const wholeName = ` ${words.join(' ')} |`;
+    const wholeWords = words.map((word) => ` ${word} `);
+    const wordStarts = stems.map((stem) => ` ${stem}`);
 
     function getRank({ nameText, fullText }: SearchItem): number {
-      if (nameText.startsWith(` ${words.join(' ')} |`)) return 0;
-      if (words.every((word) => nameText.includes(` ${word} `))) return 1;
-      if (words.every((word) => fullText.includes(` ${word} `))) return 2;
-      return stems.every((stem) => fullText.includes(` ${stem}`)) ? 3 : 4;
+      if (!includesAll(fullText, wordStarts)) return 4;
+      if (nameText.startsWith(wholeName)) return 0;
+      if (includesAll(nameText, wholeWords)) return 1;
+      return includesAll(fullText, wholeWords) ? 2 : 3;
     }
-    const matches = items.filter(({ fullText }) => stems.every((stem) => fullText.includes(stem)));
+    const matches = items.filter(({ fullText }) => includesAll(fullText, stems));
     return sortBy(matches, getRank)
       .slice(0, MAX_RESULT_COUNT)
       .map((item) => item.result);

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import memoize from 'lodash/memoize';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/Card';
@@ -16,6 +17,9 @@ import { EditionNote } from './EditionNote';
 import { useVariantFacts } from './use-variant-facts';
 
 const DIAMOND_SIZE = 44;
+
+/** The index is built on the first search of a table, not for every sheet. */
+const getSearch = memoize(createAdrSearch);
 
 function ResultRow({ result, onPress }: { result: AdrSearchResult; onPress(): void }) {
   const { t } = useTranslation();
@@ -56,7 +60,7 @@ type Props = { table: AdrTable; onChoose(result: AdrSearchResult): void };
 export function AdrSearch({ table, onChoose }: Props) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const searchTable = useMemo(() => createAdrSearch(table), [table]);
+  const searchTable = getSearch(table);
   const emptyState = query.trim() ? 'noMatch' : 'hint';
   return (
     <>

@@ -116,7 +116,7 @@ test('another number leaves none of the old values on the line', async () => {
 
 test('law 4.7: an empty uncleaned line needs no weight', async () => {
   await openCargoStep(createCargoDraft([createChosenLine('UN1203', { weightKg: '' })]));
-  await press('button', 'Waste, empty and other entries');
+  await press('button', /Waste, empty and other entries/);
   await press('switch', 'Empty, uncleaned');
   await press('button', 'Next');
   expect(await screen.findByText('Step 4 of 4')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAdrTable } from '@/contexts/adr-table';
 import { applySelection, listSelections, type AdrSelection } from '@/domain/adr/selection';
 import { parseUnNumber } from '@/domain/adr/un-number';
+import type { FieldErrors } from '@/domain/draft/field-schemas';
 import { sizes, spacing } from '@/theme';
 import { AdrEntry } from './AdrEntry';
 import type { GoodsLineProps } from './AdrEntryForm';
@@ -24,9 +26,12 @@ function SearchLink({ onPress }: { onPress(): void }) {
   );
 }
 
+type Props = Omit<GoodsLineProps, 'errors'> & { errors: FieldErrors };
+
 /** Everything under a goods line's UN number. An ordinary line shows only the link to the search. */
-export function DangerousGoodsFields(props: GoodsLineProps) {
+export function DangerousGoodsFields(props: Props) {
   const { line, onChange } = props;
+  const { t } = useTranslation();
   const table = useAdrTable();
   const unNumber = parseUnNumber(line.unNumber);
   const variants = unNumber ? table.getVariants(unNumber) : [];
@@ -60,6 +65,7 @@ export function DangerousGoodsFields(props: GoodsLineProps) {
         <AdrEntry
           key={unNumber}
           {...props}
+          errors={mapValues(props.errors, (key) => key && t(key))}
           table={table}
           variants={variants}
           onChooseEntry={() => narrowCandidates(selections)}
