@@ -21,8 +21,8 @@ export function createAccountStorage(
 ) {
   const prefix = getKeyPrefix(accountId);
   const directory = `accounts/${accountId}`;
-  /** The stored text of each value that failed validation, by name. */
-  const unreadableTexts = new Map<string, string>();
+  /** The stored text of each unreadable value, by name. It is undefined if the read failed. */
+  const unreadableTexts = new Map<string, string | undefined>();
   let hasWriteFailure = false;
   let isErased = false;
 
@@ -67,9 +67,12 @@ export function createAccountStorage(
     isUnreadable: (name: string) => unreadableTexts.has(name),
     getUnreadableCount: () => unreadableTexts.size,
 
-    /** Returns undefined for a value that is absent or unreadable. */
+    /** Returns undefined for a value that is absent or invalid. */
     async readValue<Value>(name: string, isValue: TypeGuard<Value>) {
-      const text = await keyValueStore.getItem(prefix + name);
+      const text = await keyValueStore.getItem(prefix + name).catch((error: unknown) => {
+        unreadableTexts.set(name, undefined);
+        throw error;
+      });
       const value = parseValue(text, isValue);
       if (text !== null && value === undefined) unreadableTexts.set(name, text);
       else unreadableTexts.delete(name);

@@ -98,7 +98,7 @@ export async function openShipmentStore(storage: AccountStorage) {
       index = createSummaryIndex(summaries);
 
       for (const id of recordIds.filter((recordId) => !index.getSummary(recordId))) {
-        const entry = await readEntry(id);
+        const entry = await readEntry(id).catch(noop);
         if (entry) await indexEntry(entry);
       }
       for (const id of recordIds) if (index.getIssuedId(id)) await removeIssuedDraft(id);

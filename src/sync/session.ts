@@ -96,7 +96,7 @@ function createSession(services: SyncServices) {
     /** Rejects if the server cannot be reached. It can be called again with the same token. */
     signIn(newToken: string) {
       return mutex.runExclusive(async () => {
-        await stopAccount();
+        if (token) throw new Error('signIn was called while an account is signed in');
         const credentials = { accountId: await enrollDevice(services, newToken), token: newToken };
         await writeSession(credentials);
         if (retainCount > 0) await startAccount(credentials);
