@@ -1,20 +1,12 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { createServer, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { runEntryPoint, spawnEntryPoint } from '../test/commands.ts';
 import { testEnvironment } from '../test/config.ts';
 import { createEmptyTestDatabase } from '../test/database.ts';
-
-async function findFreePort(): Promise<number> {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
+import { findFreePort } from '../test/server-process.ts';
 
 async function createDatabaseUrl(): Promise<string> {
   const database = await createEmptyTestDatabase();
