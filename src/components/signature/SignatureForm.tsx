@@ -159,6 +159,7 @@ export function SignatureForm({
         {role !== 'driver' && (
           <Touchable
             role="checkbox"
+            aria-label={t('signature.onBehalf.toggle')}
             aria-checked={isOnBehalf}
             onPress={() => {
               setTypedReason(isOnBehalf ? undefined : '');

@@ -39,7 +39,13 @@ function indexValues<Value>(
   return uniqBy(suggestions, 'searchText');
 }
 
-export function createSuggestions(shipments: readonly IssuedShipment[]): Suggestions {
+/** A corrected shipment holds a mistake, and its correction holds everything else. */
+function isCorrected({ events }: IssuedShipment): boolean {
+  return events.some((event) => event.type === 'cancelled' && event.replacedByNumber);
+}
+
+export function createSuggestions(history: readonly IssuedShipment[]): Suggestions {
+  const shipments = history.filter((shipment) => !isCorrected(shipment));
   const indexPlaces = (...roles: PlaceRole[]) =>
     indexValues(
       roles.flatMap((role) =>

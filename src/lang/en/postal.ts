@@ -3,7 +3,7 @@ export const postal = {
   postalCode: 'Postal code',
   address: 'Address',
   addressPlaceholder: 'Street, estate or unit',
-  severalCodes: '{{town}} has {{codeCount}} postal codes. Choose another',
+  severalCodes: '{{town}} has several postal codes',
   miss: 'No postal code found for this town. Type it if you know it.',
   offline: 'The postal code cannot be looked up now. Type it if you know it.',
   useCurrentTown: 'Use the town I am in',

@@ -56,7 +56,7 @@ export const wizard = {
     description: 'Description',
     packages: 'Packages',
     packaging: 'Packaging',
-    weight: 'Weight',
+    weight: 'Weight (kg)',
     otherQuantity: 'Other quantity',
     unit: 'Unit',
     units: { l: 'Litres', m3: 'Cubic metres', units: 'Units' },
@@ -68,7 +68,7 @@ export const wizard = {
   price: {
     title: 'Price of the carriage',
     kinds: { separateContract: 'In another contract', amount: 'State it' },
-    amount: 'Agreed price',
+    amount: 'Agreed price (€)',
     payer: 'Who pays',
   },
   notes: {
@@ -93,6 +93,7 @@ export const wizard = {
   },
   summary: {
     returnTrip: 'Return trip',
+    fillingDegree: 'Filled (%)',
     hiredBy: 'Hired by {{name}}',
     separateContract: 'Price in another contract',
     reservations: 'Reservations: {{text}}',

@@ -5,7 +5,7 @@ export const postal: typeof english = {
   postalCode: 'Código postal',
   address: 'Dirección',
   addressPlaceholder: 'Calle, polígono o nave',
-  severalCodes: '{{town}} tiene {{codeCount}} códigos postales. Elegir otro',
+  severalCodes: '{{town}} tiene varios códigos postales',
   miss: 'No encontramos el código postal de esta población. Escríbelo si lo sabes.',
   offline: 'Ahora no se puede buscar el código postal. Escríbelo si lo sabes.',
   useCurrentTown: 'Usar la población donde estoy',

@@ -58,7 +58,7 @@ export const wizard: typeof english = {
     description: 'Descripción',
     packages: 'Bultos',
     packaging: 'Embalaje',
-    weight: 'Peso',
+    weight: 'Peso (kg)',
     otherQuantity: 'Otra medida',
     unit: 'Unidad',
     units: { l: 'Litros', m3: 'Metros cúbicos', units: 'Unidades' },
@@ -70,7 +70,7 @@ export const wizard: typeof english = {
   price: {
     title: 'Precio del porte',
     kinds: { separateContract: 'En contrato aparte', amount: 'Indicarlo' },
-    amount: 'Precio acordado',
+    amount: 'Precio acordado (€)',
     payer: 'Quién paga',
   },
   notes: {
@@ -95,6 +95,7 @@ export const wizard: typeof english = {
   },
   summary: {
     returnTrip: 'Viaje de vuelta',
+    fillingDegree: 'Llenado (%)',
     hiredBy: 'Contrata {{name}}',
     separateContract: 'Precio en contrato aparte',
     reservations: 'Reservas: {{text}}',

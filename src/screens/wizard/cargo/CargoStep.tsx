@@ -113,6 +113,7 @@ export function CargoStep({ section, suggestions }: StepProps) {
                 key={key}
                 {...cmrFields.bindText(key)}
                 label={t(`wizard.cmr.${key}`)}
+                multiline={key === 'senderInstructions' || key === 'specialAgreements'}
                 placeholder={t('common.optional')}
               />
             ))}

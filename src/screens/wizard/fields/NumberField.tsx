@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { HStack } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { useLanguage } from '@/contexts/settings';
 import { formatNumber } from '@/domain/number-format';
@@ -10,13 +9,21 @@ import { joinParts } from '@/domain/text';
 import { spacing } from '@/theme';
 import type { TextBinding } from '../form/form-section';
 
-type Props = TextBinding & Omit<TextFieldProps, keyof TextBinding> & { unit?: string };
+type Props = TextBinding &
+  Omit<TextFieldProps, keyof TextBinding> & {
+    /** Follows each reading of an ambiguous value. The label names it too. */
+    unit?: string;
+  };
 
 /** Shows its value back formatted once it is left, and asks how to read an ambiguous one. */
 export function NumberField({ unit, style, onBlur, ...fieldProps }: Props) {
   const language = useLanguage();
   const parsed = parseNumber(fieldProps.value, language);
-  const setNumber = (value: number) => fieldProps.onChangeText(formatNumberInput(value, language));
+
+  function setNumber(value: number) {
+    const text = formatNumberInput(value, language);
+    if (text !== fieldProps.value) fieldProps.onChangeText(text);
+  }
 
   return (
     <View style={style}>
@@ -24,13 +31,6 @@ export function NumberField({ unit, style, onBlur, ...fieldProps }: Props) {
         keyboardType="decimal-pad"
         maxLength={24}
         selectTextOnFocus
-        trailing={
-          unit && (
-            <Text color="textSecondary" style={styles.unit}>
-              {unit}
-            </Text>
-          )
-        }
         {...fieldProps}
         onBlur={() => {
           if (parsed.status === 'valid') setNumber(parsed.value);
@@ -58,6 +58,5 @@ export function NumberField({ unit, style, onBlur, ...fieldProps }: Props) {
 }
 
 const styles = StyleSheet.create({
-  unit: { flexShrink: 0 },
   readings: { paddingBottom: spacing.md },
 });

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
 import { CountryField } from '@/components/CountryField';
 import { Row } from '@/components/Row';
 import { FieldRow, TextField } from '@/components/TextField';
@@ -16,7 +17,6 @@ import {
 import type { DraftPlace } from '@/domain/draft/types';
 import { joinParts } from '@/domain/text';
 import { useFields, type FormSection } from '../form/form-section';
-import { Divided } from './Divided';
 import { PostalCodeChoice } from './PostalCodeChoice';
 import { SuggestionRow } from './SuggestionRow';
 import { useTownLookup } from './use-town-lookup';
@@ -58,7 +58,7 @@ export function PlaceFields({ section, showsCountry, townSuggestions, onChange }
   }
 
   return (
-    <Divided>
+    <Card style={styles.rows}>
       {showsCountry && (
         <CountryField
           value={place.countryCode}
@@ -118,8 +118,13 @@ export function PlaceFields({ section, showsCountry, townSuggestions, onChange }
         autoCapitalize="words"
         maxLength={300}
       />
-    </Divided>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ town: { flex: 3 }, postalCode: { flex: 2 } });
+const styles = StyleSheet.create({
+  // Only the dividers of a card, since these rows sit inside another.
+  rows: { borderWidth: 0, paddingHorizontal: 0, backgroundColor: 'transparent' },
+  town: { flex: 3 },
+  postalCode: { flex: 2 },
+});

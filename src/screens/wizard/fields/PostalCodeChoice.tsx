@@ -14,7 +14,7 @@ export function PostalCodeChoice({ town, value, onChange }: Props) {
   return (
     <>
       <Row
-        subtitle={t('postal.severalCodes', { town: town.town, codeCount: codes.length })}
+        subtitle={t('postal.severalCodes', { town: town.town })}
         onPress={() => setIsOpen(true)}
       />
       <ChoiceSheet

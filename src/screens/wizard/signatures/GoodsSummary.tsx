@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/Row';
-import { FieldRow } from '@/components/TextField';
+import { HStack } from '@/components/Stack';
 import { useColors, useLanguage } from '@/contexts/settings';
+import { hasDangerousGoods, hasFillingDegree } from '@/domain/adr/draft';
 import { formatAdrLine } from '@/domain/adr/line';
 import { needsQuantity, toGoodsLine } from '@/domain/draft/content';
 import { joinParts } from '@/domain/text';
@@ -28,6 +29,7 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
   const line = section.values;
   const weightBinding = useFields(section).bindText('weightKg');
   const amountBinding = useFields(getSubsection(section, 'otherQuantity')).bindText('amount');
+  const fillingBinding = useFields(getSubsection(section, 'adr')).bindText('fillingDegreePercent');
   const [hasOtherQuantity] = useState(line.otherQuantity.amount !== '');
   const goods = toGoodsLine(line, scope, language);
   const fieldProps = {
@@ -44,7 +46,7 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
         onPress={onEdit}
       />
       {needsQuantity(line) && (
-        <FieldRow>
+        <HStack wraps style={styles.fields}>
           <NumberField
             {...weightBinding}
             {...fieldProps}
@@ -58,17 +60,20 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
               label={t(`wizard.goods.units.${line.otherQuantity.unit}`)}
             />
           )}
-        </FieldRow>
+          {hasDangerousGoods([line]) && hasFillingDegree(line) && (
+            <NumberField
+              {...fillingBinding}
+              {...fieldProps}
+              label={t('wizard.summary.fillingDegree')}
+            />
+          )}
+        </HStack>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flex: 1,
-    borderRadius: radius.inset,
-    paddingHorizontal: spacing.md,
-    marginBottom: spacing.md,
-  },
+  fields: { alignItems: 'stretch', paddingBottom: spacing.md },
+  field: { flexGrow: 1, flexBasis: 98, borderRadius: radius.inset, paddingHorizontal: 10 },
 });

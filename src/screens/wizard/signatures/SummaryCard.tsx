@@ -20,7 +20,8 @@ const MAX_LISTED_LINES = 4;
 /** Whether the summary has a field for the value at `path`. */
 export function isEditedInSummary(path: string, draft: DraftShipment): boolean {
   return (
-    draft.goods.length <= MAX_LISTED_LINES && /^goods\.\d+\.(weightKg|otherQuantity)/.test(path)
+    draft.goods.length <= MAX_LISTED_LINES &&
+    /^goods\.\d+\.(weightKg|otherQuantity|adr\.fillingDegreePercent)/.test(path)
   );
 }
 

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { duplicateShipment } from '@/domain/draft/duplicate';
+import type { DraftContext } from '@/domain/draft/types';
+import type { DraftShipment, Fleet, IssuedShipment } from '@/domain/types';
+import { SAMPLE_NOW } from './sample-time';
+import { samples } from './samples';
+import { sampleFleet } from './seed/sample-fleet';
+
+const fleet: Fleet = {
+  carrier: sampleFleet.find((record) => record.kind === 'carrier'),
+  vehicles: sampleFleet.filter((record) => record.kind === 'vehicle'),
+  trailers: sampleFleet.filter((record) => record.kind === 'trailer'),
+  drivers: sampleFleet.filter((record) => record.kind === 'driver'),
+  accountDefaults: sampleFleet.find((record) => record.kind === 'defaults') ?? {},
+  phoneDefaults: {},
+};
+
+export const sampleContext: DraftContext = {
+  fleet,
+  language: 'en',
+  now: new Date(SAMPLE_NOW),
+  timeZone: 'Europe/Madrid',
+};
+
+/** Returns a complete, unsigned draft of `shipment` at step 4. */
+export function createSampleDraft(
+  overrides: Partial<DraftShipment> = {},
+  shipment: IssuedShipment = samples.national,
+): DraftShipment {
+  // Without group separators the numbers read the same in both languages.
+  const draft = duplicateShipment(shipment, sampleContext, randomUUID);
+  const goods = draft.goods.map((line) => ({
+    ...line,
+    weightKg: line.weightKg.replaceAll(',', ''),
+    adr: { ...line.adr, fillingDegreePercent: line.packagingType === 'tank' ? '92' : '' },
+    otherQuantity: { ...line.otherQuantity, amount: line.otherQuantity.amount.replaceAll(',', '') },
+  }));
+  return { ...draft, goods, ...overrides };
+}
