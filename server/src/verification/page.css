@@ -177,14 +177,12 @@ li p {
   width: 100%;
 }
 .button {
-  position: sticky;
-  bottom: 16px;
   display: flex;
   justify-content: center;
   align-items: center;
   gap: 8px;
   min-height: 56px;
-  margin-top: 20px;
+  margin: 16px 0 28px;
   padding: 8px 14px;
   border-radius: 28px;
   background: var(--text);

@@ -94,9 +94,9 @@ export function renderDocumentPage(summary: PublicSummary, token: string, langua
       <ol class="card" reversed>
         ${versions.map((version, index) => renderVersion(version, index, text)).reverse()}
       </ol>
+      <a class="button" href="/deca/${token}">${icons.download}${text.download}</a>
       <h2>${text.load}</h2>
-      ${renderLoad(summary, text)}
-      <a class="button" href="/deca/${token}">${icons.download}${text.download}</a>`,
+      ${renderLoad(summary, text)}`,
   });
 }
 
