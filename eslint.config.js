@@ -75,6 +75,11 @@ module.exports = defineConfig(
           selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'Pass a stand-in through Services.',
         },
+        {
+          selector:
+            'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+          message: 'Hermes lacks this part of Intl.',
+        },
       ],
     },
   },

@@ -31,10 +31,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
       transform: {
-        '\\.[jt]sx?$': [
-          'babel-jest',
-          { caller: { name: 'metro', isServer: true, platform: 'web' } },
-        ],
+        '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', isServer: true } }],
       },
     },
     createPhoneProject('ios'),

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 
 export function getDatabaseUrl(): string {
@@ -13,17 +12,4 @@ export async function runStatement(databaseUrl: string, statement: string, value
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
   return client.query(statement, values).finally(() => client.end());
-}
-
-/** Creates an empty database on the PostgreSQL server in DATABASE_URL. */
-export async function createTemporaryDatabase() {
-  const adminUrl = getDatabaseUrl();
-  const name = `arriero_e2e_${randomUUID().replaceAll('-', '')}`;
-  await runStatement(adminUrl, `CREATE DATABASE ${name}`);
-  const url = new URL(adminUrl);
-  url.pathname = name;
-  return {
-    url: url.href,
-    drop: () => runStatement(adminUrl, `DROP DATABASE ${name} WITH (FORCE)`),
-  };
 }

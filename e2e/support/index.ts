@@ -31,7 +31,7 @@ export const test = base.extend<Fixtures, { stack: Stack }>({
         await disposer.disposeAsync();
       }
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker', timeout: 300_000 },
   ],
   variant: [VARIANTS['light-en'], { option: true }],
   baseURL: ({ stack }, use) => use(stack.previewUrl),

@@ -3,9 +3,10 @@ import getPort from 'get-port';
 import '@/documents/print-document';
 import { createChromiumPrinter } from '@dev/printing';
 import { startApiServer } from '@dev/stack/api-server';
-import { createTemporaryDatabase, runStatement } from '@dev/stack/database';
+import { runStatement } from '@dev/stack/database';
 import { startInbox } from '@dev/stack/inbox';
 import { startPreviewServer } from '@dev/stack/preview-server';
+import { createTestDatabase } from './database';
 
 function getBundle() {
   const { PREVIEW_METRO_URL: metroUrl, PREVIEW_DIRECTORY: directory = '' } = process.env;
@@ -14,9 +15,6 @@ function getBundle() {
 
 /** Starts the real server on a database of its own, with an inbox, a printer and the preview. */
 export async function startStack(disposer: AsyncDisposableStack) {
-  const database = disposer.adopt(await createTemporaryDatabase(), async ({ drop }) => {
-    await drop();
-  });
   const inbox = disposer.adopt(await startInbox({ smtpPort: await getPort() }), ({ stop }) =>
     stop(),
   );
@@ -29,14 +27,15 @@ export async function startStack(disposer: AsyncDisposableStack) {
     ({ stop }) => stop(),
   );
 
-  await startApiServer(disposer, {
-    databaseUrl: database.url,
-    host: '127.0.0.1',
-    port,
-    publicUrl: apiUrl,
-    previewUrl,
-    inbox,
+  const serverOptions = { host: '127.0.0.1', port, publicUrl: apiUrl, previewUrl, inbox };
+  const database = await createTestDatabase(async (databaseUrl) => {
+    const serverDisposer = new AsyncDisposableStack();
+    await startApiServer(serverDisposer, { ...serverOptions, databaseUrl }).finally(() =>
+      serverDisposer.disposeAsync(),
+    );
   });
+  disposer.defer(database.drop);
+  await startApiServer(disposer, { ...serverOptions, databaseUrl: database.url });
 
   return {
     apiUrl,
