@@ -1,12 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import noop from 'lodash/noop';
+import { Client } from 'pg';
 import { getDatabaseUrl, runStatement } from '@dev/stack/database';
 import { SERVER_DIRECTORY } from '@dev/stack/paths';
 
 const TEMPLATE_PREFIX = 'arriero_e2e_template_';
-const TEMPLATE_INPUT_PATTERNS = ['migrations/*.sql', 'src/postal/**/*.*', 'package-lock.json'];
+const TEMPLATE_INPUT_PATTERNS = ['migrations/*.sql', 'src/postal/**/*.*'];
 
 function runAdminStatement(statement: string, values?: unknown[]) {
   return runStatement(getDatabaseUrl(), statement, values);
@@ -26,38 +26,44 @@ async function createDatabase(templateName: string) {
   await runAdminStatement(`CREATE DATABASE ${name} TEMPLATE ${templateName}`);
   const url = new URL(getDatabaseUrl());
   url.pathname = name;
-  return {
-    name,
-    url: url.href,
-    drop: async () =>
-      void (await runAdminStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`)),
-  };
+  // Not WITH (FORCE), which a role without superuser rights is refused while autovacuum runs.
+  const drop = async () => void (await runAdminStatement(`DROP DATABASE IF EXISTS ${name}`));
+  return { name, url: url.href, drop };
 }
 
-/**
- * Creates a database on the server in DATABASE_URL. `initializeDatabase` takes seconds to load the
- * towns, so its result is kept as a template until the migrations or the postal code change.
- */
-export async function createTestDatabase(initializeDatabase: (url: string) => Promise<void>) {
-  const templateName = getTemplateName();
+type DatabaseInitializer = (databaseUrl: string) => Promise<void>;
+
+async function updateTemplate(templateName: string, initializeDatabase: DatabaseInitializer) {
   const { rows: templates } = await runAdminStatement(
     'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
     [TEMPLATE_PREFIX],
   );
+  if (templates.some(({ datname }) => datname === templateName)) return;
 
-  if (!templates.some(({ datname }) => datname === templateName)) {
-    // These statements fail harmlessly when a concurrent run gets there first.
-    for (const { datname } of templates)
-      await runAdminStatement(`DROP DATABASE ${datname}`).catch(noop);
-    const database = await createDatabase('template0');
-    try {
-      await initializeDatabase(database.url);
-      await runAdminStatement(`ALTER DATABASE ${database.name} RENAME TO ${templateName}`).catch(
-        noop,
-      );
-    } finally {
-      await database.drop();
-    }
+  for (const { datname } of templates) await runAdminStatement(`DROP DATABASE ${datname}`);
+  const database = await createDatabase('template0');
+  try {
+    await initializeDatabase(database.url);
+    await runAdminStatement(`ALTER DATABASE ${database.name} RENAME TO ${templateName}`);
+  } finally {
+    await database.drop();
   }
-  return createDatabase(templateName);
+}
+
+/**
+ * Creates a database on the server in DATABASE_URL. `initializeDatabase` takes seconds to load the
+ * towns, so its result is kept as a template until the migrations or src/postal change.
+ */
+export async function createTestDatabase(initializeDatabase: DatabaseInitializer) {
+  const lockClient = new Client(getDatabaseUrl());
+  await lockClient.connect();
+  try {
+    // Concurrent runs share the template. Closing the connection releases the lock.
+    await lockClient.query('SELECT pg_advisory_lock(hashtext($1))', [TEMPLATE_PREFIX]);
+    const templateName = getTemplateName();
+    await updateTemplate(templateName, initializeDatabase);
+    return await createDatabase(templateName);
+  } finally {
+    await lockClient.end();
+  }
 }
