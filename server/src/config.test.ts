@@ -22,6 +22,7 @@ test.each([
   ['DATABASE_URL', 'mysql://127.0.0.1/arriero'],
   ['SMTP_URL', 'mail.example:25'],
   ['PORT', '70000'],
+  ['TRUSTED_PROXIES', 'true'],
   ['CODE_LIMIT_PER_IP', '0'],
   ['LOG_LEVEL', 'verbose'],
   ['APPLE_APP_ID', 'example.arriero'],

@@ -1,11 +1,25 @@
-import { readFileSync } from 'node:fs';
-import { cleanEnv, email, makeValidator, port, str, type CleanOptions } from 'envalid';
+import { cleanEnv, email, port, str, type CleanOptions } from 'envalid';
+import {
+  appleAppId,
+  certificateFile,
+  createPublicUrlValidator,
+  fingerprintList,
+  list,
+  mailbox,
+  networkList,
+  nonNegativeInteger,
+  positiveInteger,
+  postgresUrl,
+  secret,
+  serviceAccountFile,
+  smtpUrl,
+} from './config-validators.ts';
 
 export type AppleBillingConfig = {
   bundleId: string;
   productIds: string[];
   environments: string[];
-  /** Apple Root CA - G3, in DER or PEM. */
+  /** Apple Root CA - G3, in DER. */
   rootCertificate: Buffer;
 };
 
@@ -39,73 +53,6 @@ export type Config = {
   googleBilling?: GoogleBillingConfig;
 };
 
-const MIN_SECRET_LENGTH = 32;
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
-
-function createUrlValidator(protocols: string[]) {
-  return makeValidator((value) => {
-    if (!protocols.includes(URL.parse(value)?.protocol ?? '')) {
-      throw new Error(`must be a URL that starts with ${protocols.join('// or ')}//`);
-    }
-    return value;
-  });
-}
-
-function createPublicUrlValidator(allowsHttp: boolean) {
-  return makeValidator((value) => {
-    const url = URL.parse(value);
-    const isHttpAllowed = allowsHttp || LOOPBACK_HOSTS.includes(url?.hostname ?? '');
-    if (!url || !(url.protocol === 'https:' || (url.protocol === 'http:' && isHttpAllowed))) {
-      throw new Error('must start with https:// (http:// is accepted only for a loopback host)');
-    }
-    if (url.href !== `${url.origin}/`) throw new Error('must be an origin, with no path or query');
-    return url.origin;
-  });
-}
-
-function createPatternValidator(pattern: RegExp, expectation: string) {
-  return makeValidator((value) => {
-    if (!pattern.test(value)) throw new Error(`must be ${expectation}`);
-    return value;
-  });
-}
-
-function createIntegerValidator(minimum: number) {
-  return makeValidator((value) => {
-    if (!/^\d+$/.test(value) || Number(value) < minimum) {
-      throw new Error(`must be an integer of at least ${minimum}`);
-    }
-    return Number(value);
-  });
-}
-
-function splitList(value: string): string[] {
-  return value.split(/[\s,]+/).filter(Boolean);
-}
-
-const postgresUrl = createUrlValidator(['postgres:', 'postgresql:']);
-const positiveInteger = createIntegerValidator(1);
-const list = makeValidator(splitList);
-const fileContent = makeValidator((path) => readFileSync(path));
-
-const fingerprintList = makeValidator((value) => {
-  const fingerprints = splitList(value.toUpperCase());
-  if (!fingerprints.every((fingerprint) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(fingerprint))) {
-    throw new Error('must list SHA-256 fingerprints, each 32 hex bytes separated by colons');
-  }
-  return fingerprints;
-});
-
-const serviceAccountFile = makeValidator((path) => {
-  const key: Record<string, string | undefined> = JSON.parse(readFileSync(path, 'utf8'));
-  if (!key.client_email || !key.private_key || !key.token_uri) {
-    throw new Error('must be a JSON key with client_email, private_key and token_uri');
-  }
-  return { clientEmail: key.client_email, privateKey: key.private_key, tokenUrl: key.token_uri };
-});
-
-export class ConfigError extends Error {}
-
 const cleanOptions: CleanOptions<Record<string, unknown>> = {
   reporter({ errors }) {
     const problems = Object.entries(errors).map(
@@ -113,7 +60,7 @@ const cleanOptions: CleanOptions<Record<string, unknown>> = {
         `  ${name} ${error?.name === 'EnvMissingError' ? 'is not set' : error?.message}`,
     );
     if (problems.length > 0) {
-      throw new ConfigError(`Invalid settings (see .env.example):\n${problems.join('\n')}`);
+      throw new Error(`Invalid settings (see .env.example):\n${problems.join('\n')}`);
     }
   },
 };
@@ -128,8 +75,6 @@ export function loadDatabaseUrl(environment = process.env): string {
   return cleanEnv(omitEmptyValues(environment), { DATABASE_URL: postgresUrl() }, cleanOptions)
     .DATABASE_URL;
 }
-
-const appleAppId = createPatternValidator(/^[A-Z0-9]{10}\.[\w.-]+$/, 'TEAM_ID.BUNDLE_ID');
 
 function loadAndroidApp(environment: NodeJS.ProcessEnv): Config['androidApp'] {
   if (!environment.ANDROID_CERTIFICATE_FINGERPRINTS) return undefined;
@@ -152,7 +97,7 @@ function loadAppleBilling(environment: NodeJS.ProcessEnv): Config['appleBilling'
       APPLE_APP_ID: appleAppId(),
       APPLE_PRODUCT_IDS: list(),
       APPLE_ENVIRONMENTS: list({ default: ['Production'] }),
-      APPLE_ROOT_CERTIFICATE_FILE: fileContent(),
+      APPLE_ROOT_CERTIFICATE_FILE: certificateFile(),
     },
     cleanOptions,
   );
@@ -189,7 +134,7 @@ function formatAndroidOrigin(fingerprint: string): string {
   return `android:apk-key-hash:${hash.toString('base64url')}`;
 }
 
-/** Throws a `ConfigError` that names each missing or invalid setting. */
+/** Throws an error that names each missing or invalid setting. */
 export function loadConfig(rawEnvironment = process.env, { allowsHttp = false } = {}): Config {
   const environment = omitEmptyValues(rawEnvironment);
   const settings = cleanEnv(
@@ -197,18 +142,15 @@ export function loadConfig(rawEnvironment = process.env, { allowsHttp = false } 
     {
       DATABASE_URL: postgresUrl(),
       PUBLIC_URL: createPublicUrlValidator(allowsHttp)(),
-      SMTP_URL: createUrlValidator(['smtp:', 'smtps:'])(),
-      MAIL_FROM: createPatternValidator(/\S@\S/, 'an address, or Name <address>')(),
-      AUTH_SECRET: createPatternValidator(
-        new RegExp(`.{${MIN_SECRET_LENGTH}}`),
-        `at least ${MIN_SECRET_LENGTH} characters long (openssl rand -base64 32)`,
-      )(),
+      SMTP_URL: smtpUrl(),
+      MAIL_FROM: mailbox(),
+      AUTH_SECRET: secret(),
       HOST: str({ default: '127.0.0.1' }),
       PORT: port({ default: 3000 }),
       DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
       LOG_LEVEL: str({ choices: ['silent', 'error', 'warn', 'info', 'debug'], default: 'info' }),
-      TRUSTED_PROXIES: list({ default: [] }),
-      MAX_EVENT_LOOP_DELAY_MS: createIntegerValidator(0)({ default: 1000 }),
+      TRUSTED_PROXIES: networkList({ default: [] }),
+      MAX_EVENT_LOOP_DELAY_MS: nonNegativeInteger({ default: 1000 }),
       SUPPORT_EMAIL: email({ default: undefined }),
       CODE_LIMIT_PER_ADDRESS: positiveInteger({ default: 5 }),
       CODE_LIMIT_PER_IP: positiveInteger({ default: 60 }),

@@ -1,20 +1,38 @@
-import underPressure from '@fastify/under-pressure';
 import fastifyPlugin from 'fastify-plugin';
 import { HttpError } from '../errors.ts';
 
-/** The mean delay is taken over this long, so that one slow request does not trip the limit. */
-const SAMPLE_INTERVAL_MS = 5000;
+const SAMPLE_INTERVAL_MS = 100;
 
-class OverloadError extends HttpError {
-  constructor() {
-    super(503, 'overloaded', 'The server is overloaded; retry after the Retry-After seconds');
-  }
-}
+/**
+ * One stall, such as the start on a busy machine, is not an overload. @fastify/under-pressure
+ * judges each sample alone, and so refuses requests after any stall.
+ */
+export const OVERLOAD_SAMPLE_COUNT = 3;
 
+export const MAX_WAITING_QUERIES_PER_CONNECTION = 200;
+
+const RETRY_AFTER_SECONDS = 10;
+
+/** Answers 503 in the enclosing scope while the event loop or the pool's queue is far behind. */
 export const loadShedding = fastifyPlugin(async (scope) => {
-  await scope.register(underPressure, {
-    maxEventLoopDelay: scope.config.maxEventLoopDelayMs,
-    sampleInterval: SAMPLE_INTERVAL_MS,
-    customError: OverloadError,
+  const { maxEventLoopDelayMs, databasePoolSize } = scope.config;
+  if (maxEventLoopDelayMs === 0) return;
+
+  let slowSampleCount = 0;
+  let sampledAt = performance.now();
+  const timer = setInterval(() => {
+    const delayMs = performance.now() - sampledAt - SAMPLE_INTERVAL_MS;
+    slowSampleCount = delayMs > maxEventLoopDelayMs ? slowSampleCount + 1 : 0;
+    sampledAt = performance.now();
+  }, SAMPLE_INTERVAL_MS).unref();
+  scope.addHook('onClose', async () => clearInterval(timer));
+
+  scope.addHook('onRequest', (_request, reply, done) => {
+    const isOverloaded =
+      slowSampleCount >= OVERLOAD_SAMPLE_COUNT ||
+      scope.pool.waitingCount >= databasePoolSize * MAX_WAITING_QUERIES_PER_CONNECTION;
+    if (!isOverloaded) return done();
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
+    done(new HttpError(503, 'overloaded', `Overloaded; retry in ${RETRY_AFTER_SECONDS} seconds`));
   });
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
@@ -89,10 +89,9 @@ export function PaywallScreen() {
   const { t } = useTranslation();
   const { dialogs, haptics } = useServices();
   const goBack = useGoBack();
-  const hasDraft =
-    useNavigation()
-      .getState()
-      ?.routes.some(({ name }) => name.startsWith('wizard')) ?? false;
+  const hasDraft = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name.startsWith('wizard')),
+  );
   const isPaid = useAccountState((state) => state.plan === 'paid');
   const purchase = usePurchase();
   const { failure, isStoreUnavailable } = purchase;
