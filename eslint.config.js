@@ -60,7 +60,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['**/*.config.js', 'plugins/**/*.js'],
+    files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
@@ -99,6 +99,11 @@ module.exports = defineConfig(
         },
       ],
     },
+  },
+  {
+    // These rules protect Metro's inlining, and the rest runs in Node.
+    ignores: ['src/**', 'index.tsx'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   // Playwright's fixtures take a callback named `use`, and may destructure nothing.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },

@@ -48,7 +48,10 @@ export async function attachApp({ page, stack, variant, t }: AppContext) {
   /** Launches the app at `path`. Its storage is kept, as after a force-close. */
   async function open(path = '/') {
     const errorCount = uncaughtErrors.length;
-    await page.goto(path);
+    const response = await page.goto(path);
+    if (response?.ok() === false) {
+      throw new Error(`The preview server answered ${response.status()}. Is PREVIEW_METRO_URL up?`);
+    }
     await page
       .waitForFunction(() => window.setControls)
       .catch((error: unknown) => {
