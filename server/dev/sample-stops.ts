@@ -32,7 +32,6 @@ const SAMPLE_STOPS: SampleStop[] = [
   { kind: 'parking', name: 'Parking Plaça Major', lat: 41.268, lng: 0.68, truckAccessible: false },
   createRestaurant('Venta del Cinca', 41.418, 0.103, '06:00-16:00'),
   createHotel('Hostal Monegros', 41.54, -0.451),
-  createTruckPark('Área de descanso La Cartuja', 41.635, -0.845),
   // Lleida to Perpignan
   createRestaurant('Fonda del Llobregós', 41.83, 1.17, 'Mo-Sa 07:00-23:00'),
   createSecureTruckPark('Truck Park Solsonès', 42.09, 1.63),

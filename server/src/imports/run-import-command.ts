@@ -1,5 +1,7 @@
 import type { Pool } from 'pg';
+import { loadDatabaseUrl } from '../config.ts';
 import { createPool } from '../database/pool.ts';
+import { runCommand } from '../run-command.ts';
 import type { ProgressListener } from './open-source.ts';
 
 type ImportCommand = {
@@ -9,29 +11,23 @@ type ImportCommand = {
   importSource(pool: Pool, source: string, onProgress: ProgressListener): Promise<string>;
 };
 
-function describeError(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  if (error instanceof AggregateError) return describeError(error.errors[0]);
-  return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
-}
-
-/** Imports each command-line argument. Exits with 2 on wrong usage and 1 if any source fails. */
+/** Imports each command-line argument. Exits with 2 on wrong usage and 1 at the first failure. */
 export async function runImportCommand({ usage, importSource }: ImportCommand): Promise<void> {
   const sources = process.argv.slice(2);
-  const databaseUrl = process.env.DATABASE_URL;
-  if (sources.length === 0 || sources.some((source) => source.startsWith('-')) || !databaseUrl) {
-    console.error(`Usage: ${usage}\nDATABASE_URL must name a migrated database.`);
+  if (sources.length === 0 || sources.some((source) => source.startsWith('-'))) {
+    console.error(`Usage: ${usage}`);
     process.exitCode = 2;
     return;
   }
-  const pool = createPool(databaseUrl);
-  for (const source of sources) {
-    try {
-      console.log(await importSource(pool, source, console.error));
-    } catch (error) {
-      console.error(`Cannot import ${source}: ${describeError(error)}\nIt changed nothing.`);
-      process.exitCode = 1;
+  await runCommand(async () => {
+    const pool = createPool(loadDatabaseUrl());
+    for (const source of sources) {
+      try {
+        console.log(await importSource(pool, source, console.error));
+      } catch (cause) {
+        throw new Error(`Cannot import ${source}`, { cause });
+      }
     }
-  }
-  await pool.end();
+    await pool.end();
+  });
 }

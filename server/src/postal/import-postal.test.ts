@@ -115,7 +115,7 @@ test.each([
   expect(await findTown('AD', 'Mas Antic')).toMatchObject({ postalCode: 'AD904' });
 });
 
-test('the command downloads a country code, and exits with 1 when another source fails', async () => {
+test('the command downloads a country code, and exits with 1 when a later source fails', async () => {
   const archive = await createZip({
     'readme.txt': 'notes',
     'AD.txt': createRow('AD', 'AD906', 'Pla Llarg'),
@@ -125,7 +125,7 @@ test('the command downloads a country code, and exits with 1 when another source
     GEONAMES_POSTAL_URL: await serveFiles({ '/AD.zip': archive }),
   };
 
-  expect(await runEntryPoint('postal/import-command.ts', environment, ['LI', 'ad'])).toMatchObject({
+  expect(await runEntryPoint('postal/import-command.ts', environment, ['ad', 'LI'])).toMatchObject({
     exitCode: 1,
     stdout: expect.stringContaining('towns in AD'),
     stderr: expect.stringContaining('Cannot import LI: The download failed with HTTP status 404'),

@@ -61,8 +61,7 @@ function parseRow(fields: string[]): PostalRow {
     province: isSpain ? getSpanishProvince(municipalityCode || postalCode) : province || region,
     areaKey: [region, province, municipalityName].join('\t'),
     municipalityName: isSpain ? formatSpanishPlaceName(municipalityName) : '',
-    municipalityCode:
-      (isSpain && municipalityCode?.padStart(5, '0').replace('00000', '')) || undefined,
+    municipalityCode: isSpain && municipalityCode ? municipalityCode : undefined,
     position,
   };
 }
@@ -102,7 +101,7 @@ export async function readPostalFile(file: SourceFile): Promise<Map<string, Post
     for await (const { record, info } of records) {
       let row: PostalRow;
       try {
-        row = parseRow(record.map((field) => field.trim().normalize()));
+        row = parseRow(record.map((field) => field.replace(/\s+/g, ' ').trim().normalize()));
       } catch (cause) {
         throw new Error(`Line ${info.lines} is not a GeoNames postal row`, { cause });
       }

@@ -47,6 +47,8 @@ export function getOpeningHours(
   eta: Date,
 ): OpeningHours | undefined {
   if (!expression || !timeZone) return UNKNOWN_HOURS;
+  // Without a country the parser has no holidays, and would write to the console on each call.
+  if (/\b[PS]H\b/.test(expression) && !countryCodeByTimeZone.has(timeZone)) return UNKNOWN_HOURS;
   // The parser reads dates in the process's time zone, so it is given the stop's clock time.
   const arrival = new Date(...getClockFields(new TZDate(eta, timeZone)));
   const toInstant = (clockTime: Date) =>

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { ChipGroup } from '@/components/Selectors';
-import { HStack } from '@/components/Stack';
 import { SEARCH_RADIUS_KM, getSearchPoints, type Route } from '@/domain/route-points';
 import { spacing } from '@/theme';
 import type { RouteStop } from './route-stops';
@@ -24,33 +23,39 @@ export function filterStops(stops: readonly RouteStop[], { kind, minDistanceKm }
   );
 }
 
-type Props = {
-  route: Route;
-  filter: StopFilter;
-  onChange(filter: StopFilter): void;
-};
+type FilterProps = { filter: StopFilter; onChange(filter: StopFilter): void };
+
+export function KindFilter({ filter, onChange }: FilterProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.chips}>
+      <ChipGroup
+        label={t('stops.filter.kind')}
+        options={KINDS.map((value) => ({ value, label: t(`stops.kinds.${value}`) }))}
+        value={filter.kind}
+        onChange={(kind) => onChange({ ...filter, kind })}
+      />
+    </View>
+  );
+}
+
+type DistanceFilterProps = FilterProps & { route: Route; surfaceStyle: ViewStyle };
 
 /** Distance and arrival time are one axis at a constant speed, so one choice sets both. */
-export function StopFilters({ route, filter, onChange }: Props) {
+export function DistanceFilter({ route, filter, surfaceStyle, onChange }: DistanceFilterProps) {
   const { t } = useTranslation();
   const { formatArrival } = useStopText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isActive = filter.minDistanceKm > 0;
   const laterPoints = getSearchPoints(route).slice(1);
   return (
-    <HStack gap={0} style={styles.row}>
-      <View style={styles.chips}>
-        <ChipGroup
-          label={t('stops.filter.kind')}
-          options={KINDS.map((value) => ({ value, label: t(`stops.kinds.${value}`) }))}
-          value={filter.kind}
-          onChange={(kind) => onChange({ ...filter, kind })}
-        />
-      </View>
+    <View>
       <IconButton
         icon="time-outline"
-        variant={filter.minDistanceKm > 0 ? 'primary' : 'secondary'}
+        variant={isActive ? 'primary' : 'secondary'}
         label={t('stops.filter.stretch')}
         onPress={() => setIsSheetOpen(true)}
+        style={!isActive && surfaceStyle}
       />
       <ChoiceSheet
         title={t('stops.filter.stretch')}
@@ -67,11 +72,10 @@ export function StopFilters({ route, filter, onChange }: Props) {
         onChoose={(minDistanceKm) => onChange({ ...filter, minDistanceKm })}
         onClose={() => setIsSheetOpen(false)}
       />
-    </HStack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: spacing.margin, paddingVertical: spacing.md },
-  chips: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.margin },
+  chips: { paddingHorizontal: spacing.margin, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -12,8 +12,9 @@ import { StopSymbol } from './StopSymbol';
 import { useStopText } from './use-stop-text';
 
 const MAP_HEIGHT_RATIO = 0.39;
+const MAX_MAP_HEIGHT = 380;
 const PANEL_RADIUS = 26;
-const TRIP_BUTTON_HEIGHT = 61;
+const TOOLBAR_HEIGHT = 61;
 /** Each marker is a native view, and Mapbox advises against more than 100. */
 const MAX_MARKER_COUNT = 60;
 
@@ -23,7 +24,7 @@ type Props = {
   stops: readonly RouteStop[];
   selectedStop?: RouteStop;
   userPosition?: Coordinates;
-  tripButton: ReactNode;
+  toolbar: ReactNode;
   /** The content of the panel below the map. */
   children: ReactNode;
   onSelectStop(id: string): void;
@@ -62,19 +63,17 @@ export function StopsMap({ RouteMap, route, stops, selectedStop, ...props }: Pro
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View style={{ height: height * MAP_HEIGHT_RATIO + PANEL_RADIUS }}>
+      <View style={{ height: Math.min(height * MAP_HEIGHT_RATIO, MAX_MAP_HEIGHT) + PANEL_RADIUS }}>
         <RouteMap
           origin={route.origin}
           destination={route.destination}
           userPosition={props.userPosition}
           markers={markers}
           focus={selectedStop}
-          padding={{ top: insets.top + spacing.sm + TRIP_BUTTON_HEIGHT, bottom: PANEL_RADIUS }}
+          padding={{ top: insets.top + spacing.sm + TOOLBAR_HEIGHT, bottom: PANEL_RADIUS }}
           onSelectMarker={props.onSelectStop}
         />
-        <View style={[styles.tripButton, { top: insets.top + spacing.sm }]}>
-          {props.tripButton}
-        </View>
+        <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>{props.toolbar}</View>
       </View>
       <View style={[styles.panel, { backgroundColor: colors.background }]}>{props.children}</View>
     </View>
@@ -89,7 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  tripButton: { position: 'absolute', left: spacing.margin, right: spacing.margin },
+  toolbar: { position: 'absolute', left: spacing.margin, right: spacing.margin },
   panel: {
     flex: 1,
     marginTop: -PANEL_RADIUS,

@@ -1,33 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useColors, useSettings } from '@/contexts/settings';
 import type { Shipment } from '@/domain/types';
-import { floatingShadow, maxFontScale, radius, spacing } from '@/theme';
+import { maxFontScale, radius, spacing } from '@/theme';
 import { useStopText } from './use-stop-text';
 
-type Props = { trip: Shipment; isOverMap: boolean; onPress(): void };
+type Props = { trip: Shipment; surfaceStyle: ViewStyle; onPress(): void };
 
-export function TripButton({ trip, isOverMap, onPress }: Props) {
+export function TripButton({ trip, surfaceStyle, onPress }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
-  const isDark = useSettings().colorScheme === 'dark';
   const { formatDeparture } = useStopText();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.title };
   return (
     <Touchable
       accessibilityHint={t('stops.chooseTrip')}
       onPress={onPress}
-      style={[
-        styles.button,
-        { backgroundColor: colors.surface },
-        isOverMap && {
-          backgroundColor: isDark ? colors.surfaceRaised : colors.background,
-          boxShadow: floatingShadow,
-        },
-      ]}
+      style={[styles.button, surfaceStyle]}
     >
       <View style={styles.texts}>
         <Text variant="bodyStrong" {...textProps}>
@@ -44,6 +34,7 @@ export function TripButton({ trip, isOverMap, onPress }: Props) {
 
 const styles = StyleSheet.create({
   button: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -3,18 +3,20 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Banner } from '@/components/Banner';
 import { TabScreen, TabScrollView } from '@/components/Screen';
+import { HStack } from '@/components/Stack';
 import { useServices } from '@/contexts/services';
+import { useColors, useSettings } from '@/contexts/settings';
 import { SEARCH_RADIUS_KM, WIDE_SEARCH_RADIUS_KM } from '@/domain/route-points';
 import type { Shipment } from '@/domain/types';
-import { spacing } from '@/theme';
+import { floatingShadow, spacing } from '@/theme';
 import type { RouteStop } from './route-stops';
 import { SearchStatus } from './SearchStatus';
 import { StopCard } from './StopCard';
-import { NO_FILTER, StopFilters, filterStops } from './StopFilters';
+import { DistanceFilter, KindFilter, NO_FILTER, filterStops } from './StopFilters';
 import { StopsFooter } from './StopsFooter';
 import { StopsMap } from './StopsMap';
 import { TripButton } from './TripButton';
@@ -34,6 +36,16 @@ function useUserPosition(hasMap: boolean) {
   return data;
 }
 
+function useSurfaceStyle(isOverMap: boolean): ViewStyle {
+  const colors = useColors();
+  const isDark = useSettings().colorScheme === 'dark';
+  if (!isOverMap) return { backgroundColor: colors.surface };
+  return {
+    backgroundColor: isDark ? colors.surfaceRaised : colors.background,
+    boxShadow: floatingShadow,
+  };
+}
+
 export function TripStops({ trip, onChooseTrip }: { trip: Shipment; onChooseTrip(): void }) {
   const { t } = useTranslation();
   const { RouteMap, useTabBarInset } = useServices().views;
@@ -48,6 +60,8 @@ export function TripStops({ trip, onChooseTrip }: { trip: Shipment; onChooseTrip
   const { route, result, failure } = search;
   const hasMap = Boolean(RouteMap && route);
   const userPosition = useUserPosition(hasMap);
+  const surfaceStyle = useSurfaceStyle(hasMap);
+  const hasResults = Boolean(result?.stops.length);
   const stops = filterStops(result?.stops ?? [], filter);
 
   function selectStopOnMap(id: string) {
@@ -81,43 +95,54 @@ export function TripStops({ trip, onChooseTrip }: { trip: Shipment; onChooseTrip
       />
     </View>
   );
-  const content =
-    route && result?.stops.length ? (
-      <>
-        <StopFilters route={route} filter={filter} onChange={setFilter} />
-        <FlashList
-          // Another filter starts at the top.
-          key={`${filter.kind} ${filter.minDistanceKm}`}
-          ref={listRef}
-          data={stops}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <StopCard
-                stop={item}
-                isSelected={item.id === selectedId}
-                onPress={() => setSelectedId(item.id === selectedId ? undefined : item.id)}
-              />
-            </View>
-          )}
-          ListHeaderComponent={failureBanner}
-          ListEmptyComponent={status}
-          ListFooterComponent={
-            <StopsFooter radiusKm={radiusKm} mapNote={getMapNote()} onChangeRadius={setRadiusKm} />
-          }
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: spacing.margin, paddingBottom }}
+  const content = hasResults ? (
+    <>
+      <KindFilter filter={filter} onChange={setFilter} />
+      <FlashList
+        // Another filter starts at the top.
+        key={`${filter.kind} ${filter.minDistanceKm}`}
+        ref={listRef}
+        data={stops}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <StopCard
+              stop={item}
+              isSelected={item.id === selectedId}
+              onPress={() => setSelectedId(item.id === selectedId ? undefined : item.id)}
+            />
+          </View>
+        )}
+        ListHeaderComponent={failureBanner}
+        ListEmptyComponent={status}
+        ListFooterComponent={
+          <StopsFooter radiusKm={radiusKm} mapNote={getMapNote()} onChangeRadius={setRadiusKm} />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: spacing.margin, paddingBottom }}
+      />
+    </>
+  ) : (
+    <TabScrollView>{status}</TabScrollView>
+  );
+  const toolbar = (
+    <HStack>
+      <TripButton trip={trip} surfaceStyle={surfaceStyle} onPress={onChooseTrip} />
+      {route && hasResults && (
+        <DistanceFilter
+          route={route}
+          filter={filter}
+          surfaceStyle={surfaceStyle}
+          onChange={setFilter}
         />
-      </>
-    ) : (
-      <TabScrollView>{status}</TabScrollView>
-    );
-  const tripButton = <TripButton trip={trip} isOverMap={hasMap} onPress={onChooseTrip} />;
+      )}
+    </HStack>
+  );
 
   if (!RouteMap || !route) {
     return (
       <TabScreen title={t('common.tabs.stops')}>
-        <View style={styles.tripButton}>{tripButton}</View>
+        <View style={styles.toolbar}>{toolbar}</View>
         {content}
       </TabScreen>
     );
@@ -129,7 +154,7 @@ export function TripStops({ trip, onChooseTrip }: { trip: Shipment; onChooseTrip
       stops={stops}
       selectedStop={stops.find(({ id }) => id === selectedId)}
       userPosition={userPosition === 'denied' ? undefined : userPosition}
-      tripButton={tripButton}
+      toolbar={toolbar}
       onSelectStop={selectStopOnMap}
     >
       {content}
@@ -139,5 +164,5 @@ export function TripStops({ trip, onChooseTrip }: { trip: Shipment; onChooseTrip
 
 const styles = StyleSheet.create({
   item: { paddingBottom: spacing.sm },
-  tripButton: { paddingHorizontal: spacing.margin },
+  toolbar: { paddingHorizontal: spacing.margin },
 });
