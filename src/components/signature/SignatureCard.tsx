@@ -95,11 +95,12 @@ export function SignatureCard({ role, signerName, signature, onSign }: Props) {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 96,
+    minHeight: 88,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
     borderRadius: radius.card,
     borderWidth: 2,
   },

@@ -12,7 +12,7 @@ import type {
   Place,
 } from '../types';
 import { toDraftGoodsLine } from './duplicate';
-import { getPlaceKey, PARTY_AT_PLACE, setRoutePlace, toDraftParty } from './parties';
+import { PARTY_AT_PLACE, setRoutePlace, toDraftParty } from './parties';
 import type { PlaceRole } from './types';
 
 export type Suggestion<Value> = { value: Value; searchText: string };
@@ -32,9 +32,11 @@ function indexValues<Value>(
   values: Value[],
   getTexts: (value: Value) => (string | undefined)[],
 ): Suggestion<Value>[] {
-  const suggestions = values.map((value) => ({
+  const entries = values.map((value) => ({ value, text: joinParts(getTexts(value), ' ') }));
+  // Most values are exact repeats, which need no normalising.
+  const suggestions = uniqBy(entries, 'text').map(({ value, text }) => ({
     value,
-    searchText: toSearchText(joinParts(getTexts(value), ' ')),
+    searchText: toSearchText(text),
   }));
   return uniqBy(suggestions, 'searchText');
 }
@@ -54,7 +56,7 @@ export function createSuggestions(history: readonly IssuedShipment[]): Suggestio
           party: shipment[PARTY_AT_PLACE[role]],
         })),
       ),
-      ({ place, party }) => [getPlaceKey(place), party.name],
+      ({ place, party }) => [place.town, place.postalCode, place.address, party.name],
     );
   return {
     places: {

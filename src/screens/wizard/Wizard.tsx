@@ -3,10 +3,9 @@ import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Banner } from '@/components/Banner';
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { FormScrollView, type FormScrollViewHandle } from '@/components/FormScrollView';
-import { Screen, ScreenFooter, useGoBack } from '@/components/Screen';
+import { Screen, useGoBack } from '@/components/Screen';
 import { HStack, VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useConfirmDiscard } from '@/components/use-confirm-discard';
@@ -16,18 +15,18 @@ import { isFullySigned } from '@/domain/draft/signatures';
 import { createSuggestions } from '@/domain/draft/suggestions';
 import { STEPS } from '@/domain/draft/types';
 import type { DraftShipment, IssuedShipment } from '@/domain/types';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { CargoStep } from './cargo/CargoStep';
 import { useAutosave } from './form/use-autosave';
 import { useDraftForm } from './form/use-draft-form';
 import { useIssue } from './form/use-issue';
 import { useSteps } from './form/use-steps';
-import { IssueFailureBanner } from './IssueFailureBanner';
 import { PassengersStep } from './passengers/PassengersStep';
 import { RouteStep } from './route/RouteStep';
 import { SignaturesStep } from './signatures/SignaturesStep';
 import { getStepName } from './step-names';
 import { useRecentShipments } from './use-recent-shipments';
+import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
 
 export type WizardProps = {
@@ -51,10 +50,11 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
   const steps = useSteps(form, scrollView);
   const { step } = steps;
   const { saveStatus, saveDraft } = useAutosave(draft, isStored);
-  const { issueShipment, isIssuing, failure } = useIssue(form, {
+  const issue = useIssue(form, {
     saveDraft,
     onInvalidStep: steps.editStep,
   });
+  const { isIssuing } = issue;
 
   async function closeWizard() {
     if (isIssuing) return;
@@ -90,7 +90,6 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
 
   const isLastStep = step === STEPS.signatures;
   const stepProps = { section: form.getSection(step), context: form.context, suggestions };
-  const errorCount = Object.keys(stepProps.section.errors).length;
 
   return (
     <Screen>
@@ -127,64 +126,20 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
           )}
         </VStack>
       </FormScrollView>
-      <ScreenFooter>
-        <VStack gap={spacing.sm} style={styles.fill}>
-          {isLastStep && failure !== undefined ? (
-            <IssueFailureBanner error={failure} />
-          ) : (
-            saveStatus === 'failed' && (
-              <Banner
-                tone="error"
-                title={t('common.saveFailed')}
-                action={{ label: t('common.retry'), onPress: saveDraft }}
-              />
-            )
-          )}
-          <HStack gap={10} style={styles.buttons}>
-            {step > STEPS.route && (
-              <Button
-                variant="secondary"
-                label={t('common.back')}
-                isDisabled={isIssuing}
-                onPress={steps.goBack}
-              />
-            )}
-            {isLastStep ? (
-              <Button
-                label={t(isIssuing ? 'wizard.issuing' : 'wizard.issue')}
-                isDisabled={!isFullySigned(draft)}
-                isLoading={isIssuing}
-                onPress={issueShipment}
-                style={styles.fill}
-              />
-            ) : (
-              <Button
-                label={t(steps.returnsToSummary ? 'common.done' : 'common.next')}
-                isDisabled={errorCount > 0}
-                onPress={steps.goForward}
-                style={styles.fill}
-              />
-            )}
-            {errorCount > 0 && (
-              <IconButton
-                icon="alert-circle"
-                variant="destructive"
-                label={t('wizard.showErrors', { count: errorCount })}
-                onPress={() => scrollView.current?.scrollToFirstError()}
-                style={styles.errorButton}
-              />
-            )}
-          </HStack>
-        </VStack>
-      </ScreenFooter>
+      <WizardFooter
+        steps={steps}
+        issue={issue}
+        errorCount={Object.keys(stepProps.section.errors).length}
+        isSigned={isFullySigned(draft)}
+        hasSaveFailed={saveStatus === 'failed'}
+        onRetrySave={saveDraft}
+        onShowErrors={() => scrollView.current?.scrollToFirstError()}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   locked: { pointerEvents: 'none', opacity: 0.5 },
   titleRow: { justifyContent: 'space-between' },
-  buttons: { alignItems: 'stretch' },
-  errorButton: { width: sizes.button, height: sizes.button },
 });

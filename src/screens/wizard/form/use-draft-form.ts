@@ -17,17 +17,11 @@ export type DraftForm = ReturnType<typeof useDraftForm>;
 
 export function useDraftForm(initialDraft: DraftShipment) {
   const { context, refreshContext } = useDraftContext();
-  const {
-    values: draft,
-    touched,
-    setFormikState,
-    setFieldTouched,
-  } = useFormik({ initialValues: initialDraft, onSubmit: noop });
+  const formik = useFormik({ initialValues: initialDraft, onSubmit: noop });
+  const { values: draft, touched, setFieldTouched } = formik;
   const [activePath, setActivePath] = useState<string>();
 
-  const guard = useSignatureGuard(draft, context, (update) =>
-    setFormikState((state) => ({ ...state, values: update(state.values) })),
-  );
+  const guard = useSignatureGuard(formik, context);
   const updateDraft = useLatestCallback(guard.updateDraft);
   const actions = useMemo<FormActions>(
     () => ({

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FormikProps } from 'formik';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/services';
 import {
@@ -9,25 +10,29 @@ import {
 import type { DraftContext } from '@/domain/draft/types';
 import type { DraftShipment } from '@/domain/types';
 
-export type ClearReason = 'edited' | 'fleetChanged' | 'dayChanged';
+type ClearReason = 'edited' | 'fleetChanged' | 'dayChanged';
 type DraftUpdate = (draft: DraftShipment) => DraftShipment;
 
 /** A signature belongs to what was signed: any change to that clears the signatures. */
 export function useSignatureGuard(
-  draft: DraftShipment,
+  formik: Pick<FormikProps<DraftShipment>, 'values' | 'status' | 'setFormikState' | 'setStatus'>,
   context: DraftContext,
-  applyUpdate: (update: DraftUpdate) => void,
 ) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const [clearReason, setClearReason] = useState<ClearReason>();
+  const draft = formik.values;
+  const clearReason: ClearReason | undefined = formik.status;
   const isAsking = useRef(false);
   const previousFleet = useRef(context.fleet);
   const isSigned = draft.signatures.length > 0;
 
+  function applyUpdate(update: DraftUpdate) {
+    formik.setFormikState((state) => ({ ...state, values: update(state.values) }));
+  }
+
   function clearSignatures(reason: ClearReason) {
     applyUpdate((current) => ({ ...current, signatures: [] }));
-    setClearReason(reason);
+    formik.setStatus(reason);
   }
 
   const clearStaleSignatures = useEffectEvent(() => {

@@ -27,9 +27,9 @@ export function RoutePlaceCard({ section, role, suggestions }: Props) {
   function renderEarlierPlaces(query: string) {
     return findSuggestions(suggestions.places[role], query)
       .filter((visit) => getPlaceKey(visit.place) !== getPlaceKey(place))
-      .map((visit) => (
+      .map((visit, index) => (
         <SuggestionRow
-          key={`${getPlaceKey(visit.place)} ${visit.party.name}`}
+          key={index}
           title={joinParts([visit.place.town, visit.place.postalCode])}
           subtitle={joinParts([visit.party.name, visit.place.address], ', ')}
           onPress={() => {

@@ -37,16 +37,23 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
     style: [styles.field, { backgroundColor: colors.background }],
   };
 
+  const showsFillingDegree = hasDangerousGoods([line]) && hasFillingDegree(line);
+  // A weight alone sits beside the description, which keeps both signatures on the screen.
+  const isSingleRow = !hasOtherQuantity && !goods.unNumber;
+
   return (
-    <View>
-      <Row
-        title={joinParts([goods.description, formatPackages(goods)]) || t('wizard.goods.title')}
-        subtitle={formatAdrLine(goods)}
-        isStrong
-        onPress={onEdit}
-      />
+    <View style={isSingleRow && styles.singleRow}>
+      <View style={isSingleRow && styles.description}>
+        <Row
+          title={goods.description || t('wizard.goods.title')}
+          subtitle={joinParts([formatPackages(goods), formatAdrLine(goods)])}
+          isStrong
+          hasChevron={!isSingleRow}
+          onPress={onEdit}
+        />
+      </View>
       {needsQuantity(line) && (
-        <HStack wraps style={styles.fields}>
+        <HStack wraps style={[styles.fields, isSingleRow && styles.singleField]}>
           <NumberField
             {...weightBinding}
             {...fieldProps}
@@ -60,7 +67,7 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
               label={t(`wizard.goods.units.${line.otherQuantity.unit}`)}
             />
           )}
-          {hasDangerousGoods([line]) && hasFillingDegree(line) && (
+          {showsFillingDegree && (
             <NumberField
               {...fillingBinding}
               {...fieldProps}
@@ -74,6 +81,9 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
 }
 
 const styles = StyleSheet.create({
+  singleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  description: { flex: 3 },
   fields: { alignItems: 'stretch', paddingBottom: spacing.md },
+  singleField: { flex: 2, paddingTop: 6, paddingBottom: 6 },
   field: { flexGrow: 1, flexBasis: 98, borderRadius: radius.inset, paddingHorizontal: 10 },
 });
