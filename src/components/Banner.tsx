@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useColors } from '@/contexts/settings';
-import { radius, spacing, type Tone } from '@/theme';
+import { radius, type Tone } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { HStack, VStack } from './Stack';

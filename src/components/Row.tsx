@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useColors } from '@/contexts/settings';
-import { sizes, spacing, type ColorName } from '@/theme';
+import { radius, sizes, spacing, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -102,16 +103,6 @@ type SwitchRowProps = Pick<RowProps, 'subtitle' | 'icon'> & {
 
 /** The whole row toggles, because the switch alone is smaller than a touch target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
-  const colors = useColors();
-  const decorativeSwitch = (
-    <View aria-hidden style={styles.switch}>
-      <Switch
-        value={isOn}
-        trackColor={{ true: colors.text, false: colors.border }}
-        thumbColor={isOn ? colors.background : colors.textSecondary}
-      />
-    </View>
-  );
   return (
     <Touchable
       role="switch"
@@ -119,8 +110,27 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >
-      <Row {...rowProps} trailing={decorativeSwitch} />
+      <Row {...rowProps} trailing={<SwitchMark isOn={isOn} />} />
     </Touchable>
+  );
+}
+
+function SwitchMark({ isOn }: { isOn: boolean }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.track, { backgroundColor: isOn ? colors.text : colors.border }]}>
+      <Animated.View
+        style={[
+          styles.knob,
+          {
+            backgroundColor: isOn ? colors.background : colors.textSecondary,
+            marginLeft: isOn ? 20 : 0,
+            transitionProperty: 'marginLeft',
+            transitionDuration: 150,
+          },
+        ]}
+      />
+    </View>
   );
 }
 
@@ -134,5 +144,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
-  switch: { pointerEvents: 'none' },
+  track: { width: 50, padding: spacing.xs, borderRadius: radius.pill },
+  knob: { width: 22, height: 22, borderRadius: radius.pill },
 });

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StatusBadge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
@@ -23,6 +23,7 @@ import { QrTab } from './QrTab';
 import { ShareSheet } from './ShareSheet';
 
 const TAB_NAMES = ['qr', 'documents', 'details'] as const;
+const MIN_WIDTH_FOR_FOOTER_ICONS = 385;
 
 export function ShipmentDetailScreen() {
   return <ShipmentLoader content={ShipmentDetail} />;
@@ -35,6 +36,7 @@ function ShipmentDetail({ shipment, summary }: ShipmentProps) {
   const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('qr');
   const [openSheet, setOpenSheet] = useState<'actions' | 'share'>();
   const closeSheet = () => setOpenSheet(undefined);
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_FOOTER_ICONS;
   const isOnRoad = shipment.status === 'issued';
 
   return (
@@ -74,6 +76,7 @@ function ShipmentDetail({ shipment, summary }: ShipmentProps) {
       <ScreenFooter>
         <Button
           variant="secondary"
+          icon={isWide ? 'share-outline' : undefined}
           label={t('shipments.actions.share')}
           onPress={() => setOpenSheet('share')}
           style={styles.share}
@@ -86,7 +89,7 @@ function ShipmentDetail({ shipment, summary }: ShipmentProps) {
           />
         ) : (
           <Button
-            icon="copy-outline"
+            icon={isWide ? 'copy-outline' : undefined}
             label={t('shipments.actions.duplicate')}
             onPress={() => router.replace(`/wizard/new?duplicateOf=${shipment.id}`)}
             style={styles.fill}

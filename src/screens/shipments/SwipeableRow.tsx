@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -17,10 +17,13 @@ export function SwipeableRow({ rowId, action, children }: Props) {
   const colors = useColors();
   const { haptics } = useServices();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [openRowId, setOpenRowId] = useState<string>();
+  const [isOpen, setIsOpen] = useState(false);
 
   // The list recycles this view for other rows.
-  useEffect(() => swipeable.current?.reset(), [rowId]);
+  useEffect(() => {
+    swipeable.current?.reset();
+    return () => setIsOpen(false);
+  }, [rowId]);
 
   function runAction() {
     swipeable.current?.close();
@@ -28,7 +31,7 @@ export function SwipeableRow({ rowId, action, children }: Props) {
   }
 
   const renderAction = () => (
-    <View aria-hidden={openRowId !== rowId} style={styles.actionFrame}>
+    <View aria-hidden={!isOpen} style={styles.actionFrame}>
       <Touchable
         aria-label={action.label}
         onPress={runAction}
@@ -47,14 +50,20 @@ export function SwipeableRow({ rowId, action, children }: Props) {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderAction}
-      onSwipeableWillOpen={() => {
-        haptics.playFeedback('selection');
-        setOpenRowId(rowId);
-      }}
-      onSwipeableWillClose={() => setOpenRowId(undefined)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillOpen={() => haptics.playFeedback('selection')}
+      onSwipeableClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
       {children}
+      {/* A tap on a swiped row closes it and does not open the shipment. */}
+      {isOpen && (
+        <Pressable
+          aria-hidden
+          onPress={() => swipeable.current?.close()}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Swipeable>
   );
 }
