@@ -81,7 +81,7 @@ async function checkSeeds(seedCount: number, modifyServer?: SimulationOptions['m
     await fc.assert(property, {
       seed,
       numRuns: 1,
-      unbiased: true,
+      plugins: [fc.unbiased()],
       // An expected failure is not worth shrinking.
       endOnFailure: modifyServer !== undefined,
     });
