@@ -56,7 +56,8 @@ export const dangerousGoods = {
   },
   fields: {
     technicalName: 'Technical name, in Spanish',
-    technicalNameHint: 'The table has no Spanish name for it. Copy it from the safety data sheet.',
+    technicalNamePlaceholder: 'As on the safety data sheet',
+    technicalNameHint: 'The table has no Spanish name for it.',
     englishName: 'Technical name, in English',
     hazardClass: 'Class',
     classificationCode: 'Classification code',

@@ -58,7 +58,8 @@ export const dangerousGoods: typeof english = {
   },
   fields: {
     technicalName: 'Designación oficial de transporte',
-    technicalNameHint: 'La tabla no la tiene en español. Cópiala de la ficha de seguridad.',
+    technicalNamePlaceholder: 'Como en la ficha de seguridad',
+    technicalNameHint: 'La tabla no la tiene en español.',
     englishName: 'Designación oficial en inglés',
     hazardClass: 'Clase',
     classificationCode: 'Código de clasificación',
@@ -68,7 +69,7 @@ export const dangerousGoods: typeof english = {
     labels: 'Etiquetas de peligro',
     labelsHint: 'Toca primero la etiqueta principal y después las demás.',
     tunnelCode: 'Código de túnel',
-    transportCategory: 'Categoría de transporte',
+    transportCategory: 'Cat. de transporte',
     chemicalName: 'Nombre técnico (disposición 274)',
     optionalChemicalName: 'Nombre técnico, si el epígrafe lo pide',
     chemicalNamePlaceholder: 'Componentes principales',

@@ -46,6 +46,7 @@ export function AdrEntryForm({ line, scope, errors, onChange, selection }: Props
           {...fieldProps}
           name="technicalName"
           label={t('dangerousGoods.fields.technicalName')}
+          placeholder={t('dangerousGoods.fields.technicalNamePlaceholder')}
           hint={selection && t('dangerousGoods.fields.technicalNameHint')}
           autoCapitalize="characters"
         />
@@ -55,6 +56,7 @@ export function AdrEntryForm({ line, scope, errors, onChange, selection }: Props
           {...fieldProps}
           name="englishName"
           label={t('dangerousGoods.fields.englishName')}
+          placeholder={t('dangerousGoods.fields.technicalNamePlaceholder')}
           autoCapitalize="characters"
         />
       )}

@@ -28,7 +28,6 @@ export function UnNumberField({ line, onChange, ...fieldProps }: Props) {
       placeholder={t('dangerousGoods.unNumberPlaceholder')}
       keyboardType="number-pad"
       maxLength={20}
-      selectTextOnFocus
       onChangeText={(text) => onChange(changeUnNumber(line, text, table))}
       onBlur={showCanonicalNumber}
     />

@@ -44,7 +44,9 @@ export function VariantChoices({ variants, onChoose }: VariantChoicesProps) {
           leading={<HazardDiamonds labels={variant.labels} size={44} />}
           title={joinParts(distinctions.map((format) => format(variant)))}
           subtitle={joinParts([
-            formatFacts(variant),
+            formatFacts(
+              distinctions.includes(formatGroup) ? { ...variant, packingGroup: '' } : variant,
+            ),
             /\d/.test(variant.transportCategory) &&
               t('dangerousGoods.category', { category: variant.transportCategory }),
           ])}
