@@ -19,7 +19,7 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Starts a server on loopback with the production defaults, and waits until it answers. */
+/** Starts a server on loopback, without load shedding, and waits until it answers. */
 export async function startServerProcess(databaseUrl: string, entry = PRODUCTION_ENTRY) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
@@ -31,7 +31,6 @@ export async function startServerProcess(databaseUrl: string, entry = PRODUCTION
       DATABASE_URL: databaseUrl,
       PORT: String(port),
       LOG_LEVEL: undefined,
-      MAX_EVENT_LOOP_DELAY_MS: undefined,
     },
   });
   const exit = once(child, 'exit');

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
 import { fromBufferPromise } from 'yauzl';
-import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestApp } from '../../test/app.ts';
 import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
 import {
@@ -126,24 +126,45 @@ test('lists each shipment once across pages, with distinct names for a repeated 
   expect(Object.keys(await downloadExport())).toHaveLength(shipmentCount * 2 + 1);
 });
 
-test('a reader that stalls holds no connection and stops the queries', async () => {
+async function startLargeExport() {
   for (let index = 0; index < 10; index++) {
     const events = [createIssueEvent({ controlPdfKey: createPdfKey(200_000) })];
     await client.storeShipment(createShipment({ events }));
   }
   const querySpy = vi.spyOn(app.pool, 'query');
-  const stream = createExportStream(app.pool, {
-    accountId: client.accountId,
-    ...JANUARY,
-    language: 'es',
-  });
+  onTestFinished(() => querySpy.mockRestore());
+  const { accountId } = client;
+  const stream = createExportStream(app.pool, { accountId, ...JANUARY, language: 'es' });
   await once(stream, 'readable');
+  return { stream, querySpy };
+}
+
+// Vitest also fails the run on an unhandled rejection, which would end the server's process.
+test('a reader that disconnects closes the stream and stops the queries', async () => {
+  const { stream, querySpy } = await startLargeExport();
+  await once(stream.destroy(), 'close');
+  expect(querySpy.mock.calls.length).toBeLessThan(5);
+});
+
+test('a failure midway breaks the download, and does not end it as if complete', async () => {
+  const delivery = createDelivery();
+  await client.storeShipment(appendEvent(createShipment(), delivery));
+  await app.pool.query(`DELETE FROM pdfs WHERE sha256 = decode($1, 'hex')`, [
+    delivery.waybillPdfKey,
+  ]);
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+  const url = `${origin}/me/export?${new URLSearchParams(JANUARY)}`;
+  const response = await fetch(url, { headers: client.headers });
+  await expect(response.bytes()).rejects.toThrow('terminated');
+});
+
+test('a reader that stalls holds no connection and stops the queries', async () => {
+  const { stream, querySpy } = await startLargeExport();
   await vi.waitFor(() => {
     expect(stream.readableLength).toBeGreaterThanOrEqual(stream.readableHighWaterMark);
     expect(app.pool.idleCount).toBe(app.pool.totalCount);
   }, 20_000);
   expect(querySpy.mock.calls.length).toBeLessThan(5);
-  querySpy.mockRestore();
   expect((await buffer(stream)).length).toBeGreaterThan(2_000_000);
 });
 

@@ -7,7 +7,7 @@ const english = {
   recipient: 'Recipient',
   vehicle: 'Vehicle',
   trailer: 'Trailer',
-  loadingTime: 'Loading',
+  loadingTime: 'Loading date',
   observations: 'Observations',
   issued: 'Issued',
   vehicleChanged: 'Vehicle changed',

@@ -58,6 +58,7 @@ svg {
 header {
   margin-bottom: 20px;
   text-align: center;
+  text-wrap: balance;
 }
 header svg {
   width: 60px;
@@ -70,7 +71,6 @@ header svg {
 h1 {
   font-size: 1.625rem;
   letter-spacing: -0.03em;
-  text-wrap: balance;
 }
 h2 {
   margin: 20px 4px 8px;

@@ -24,7 +24,8 @@ function renderRoute({ origin, destination }: PublicSummary, text: PageText): Ht
   const [originName, destinationName] = [origin, destination].map(({ town, countryCode }) =>
     isDomestic ? town : `${town} (${countryCode})`,
   );
-  const arrow = html`<span role="img" aria-label="${text.routeSeparator}">→</span>`;
+  // One character outside Latin-1 would make V8 build and encode the page as a two-byte string.
+  const arrow = html`<span role="img" aria-label="${text.routeSeparator}">&rarr;</span>`;
   return html`${originName} ${arrow} ${destinationName}`;
 }
 
