@@ -49,7 +49,7 @@ const SAMPLE_STOPS: SampleStop[] = [
   createHotel('Hotel Cuencas Mineras', 40.84, -0.93),
   // The coast from Barcelona to Valencia, 5 to 25 km from the straight line, which is at sea
   createRestaurant('Restaurant Costa del Garraf', 41.24, 1.7, '06:00-24:00'),
-  createSecureTruckPark('Aparcament Delta de l’Ebre', 40.71, 0.84),
+  createSecureTruckPark('Aparcament Delta de l’Ebre', 40.63, 0.78),
   createHotel('Hostal Sierra de Irta', 40.25, 0.27),
   createTruckPark('Área de descanso La Plana', 39.87, -0.09),
 ];

@@ -69,10 +69,10 @@ async function* trackProgress(
   onProgress: ProgressListener,
 ): AsyncGenerator<Uint8Array> {
   let byteCount = 0;
-  let nextReportTime = 0;
+  let nextReportTime = Date.now() + PROGRESS_INTERVAL_MS;
   for await (const chunk of chunks) {
     byteCount += chunk.length;
-    if (Date.now() >= nextReportTime) {
+    if (Date.now() >= nextReportTime || byteCount === totalByteCount) {
       const amount =
         totalByteCount >= byteCount
           ? `${Math.floor((100 * byteCount) / totalByteCount)}%`

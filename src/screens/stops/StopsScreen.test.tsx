@@ -192,7 +192,7 @@ test('without a shipment it offers to create one', async () => {
 
 test('the user can pick another trip', async () => {
   await openStops({ shipments: [trip, samples.international] });
-  await press('button', /Tarragona → Zaragoza.*Leaving/);
+  await press('button', /Tarragona.*Zaragoza.*Leaving/);
   await press('radio', /Lleida → Perpignan/);
 
   expect(await screen.findByText('Leaving today at 12:15')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { HStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Shipment } from '@/domain/types';
@@ -20,9 +21,17 @@ export function TripButton({ trip, surfaceStyle, onPress }: Props) {
       style={[styles.button, surfaceStyle]}
     >
       <View style={styles.texts}>
-        <Text variant="bodyStrong" {...textProps}>
-          {`${trip.origin.town} → ${trip.destination.town}`}
-        </Text>
+        <HStack gap={spacing.xs}>
+          <Text variant="bodyStrong" {...textProps}>
+            {trip.origin.town}
+          </Text>
+          <Text variant="bodyStrong" {...textProps} style={styles.arrow}>
+            →
+          </Text>
+          <Text variant="bodyStrong" {...textProps}>
+            {trip.destination.town}
+          </Text>
+        </HStack>
         <Text variant="label" color="textSecondary" {...textProps}>
           {formatDeparture(trip.departureAt)}
         </Text>
@@ -43,4 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  arrow: { flexShrink: 0 },
 });
