@@ -54,7 +54,7 @@ test.each(['the server', 'PostgreSQL'])(
       const response = await fetch(server.url + path, {
         method: 'PUT',
         headers: { ...headers, 'content-type': contentType },
-        body,
+        body: new Uint8Array(body),
       });
       expect(response.status, await response.text()).toBe(200);
     }
