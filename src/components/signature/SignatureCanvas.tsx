@@ -90,7 +90,7 @@ export function SignatureCanvas({ strokes, error, onChange, onStrokeStart }: Pro
             </Text>
           )}
         </View>
-        <Svg width="100%" height="100%">
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           {strokes.map((stroke, index) => (
             <StrokePath key={index} stroke={stroke} />
           ))}

@@ -136,7 +136,7 @@ export function SignatureForm({
           onChange={setStrokes}
           onStrokeStart={endNameEditing}
         />
-        {showsSuggestions && (
+        {showsSuggestions && !isOnBehalf && (
           <HStack wraps style={styles.suggestions}>
             {suggestedNames.map((name) => (
               <Button

@@ -94,7 +94,7 @@ describe('signature pad', () => {
     await signOnPad();
     expect(screen.getByText('Give the reason')).toBeOnTheScreen();
 
-    await fillField('Why you sign for them', 'Nave cerrada');
+    await fillField('Reason', 'Nave cerrada');
     await pressButton('Accept');
 
     expect(await loadSignatures(app)).toMatchObject([

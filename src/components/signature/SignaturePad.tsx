@@ -31,7 +31,13 @@ export function SignaturePad(props: SignatureFormProps) {
       <SafeAreaProvider>
         <Screen>
           <View style={styles.fill}>
-            <SignatureForm key={props.role} {...props} onShowNotice={() => setShowsNotice(true)} />
+            <View aria-hidden={showsNotice} style={styles.fill}>
+              <SignatureForm
+                key={props.role}
+                {...props}
+                onShowNotice={() => setShowsNotice(true)}
+              />
+            </View>
             {showsNotice && <PrivacyNotice onClose={() => setShowsNotice(false)} />}
           </View>
         </Screen>

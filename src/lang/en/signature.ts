@@ -19,7 +19,7 @@ export const signature = {
   accept: 'Accept',
   onBehalf: {
     toggle: 'On their behalf',
-    reason: 'Why you sign for them',
+    reason: 'Reason',
     placeholder: 'Nobody on site',
     reasonRequired: 'Give the reason',
     summary: 'On their behalf: {{reason}}',
@@ -29,6 +29,6 @@ export const signature = {
     link: 'Privacy',
     title: 'Your data',
     notice:
-      'The carrier named on the waybill keeps your name, your signature and the time, to prove this carriage as the contract and the law require. They are stored in the European Union for a year after the trip, and are shown only to the parties to the shipment and to authorities that ask. They never appear on the public control document.\n\nYou can ask the carrier for access, correction, erasure, restriction or a copy, object to their use, and complain to the Spanish data protection agency (aepd.es). By accepting, you agree to the waybill being issued and kept in electronic form.',
+      'The carrier named on the waybill keeps your name, your signature and the time, to prove this carriage as the contract and the law require. They are stored in the European Union for at least a year after the trip, and then while the carrier keeps its account. They are shown only to the parties to the shipment and to authorities that ask. They never appear on the public control document.\n\nYou can ask the carrier for access, correction, erasure, restriction or a copy, object to their use, and complain to the Spanish data protection agency (aepd.es). By accepting, you agree to the waybill being issued and kept in electronic form.',
   },
 };

@@ -16,8 +16,8 @@ export const signature: typeof english = {
   signAgain: '{{title}}, de {{name}}. Volver a firmar',
   signedAt: 'Firmado {{time}}',
   notSigned: 'Sin firmar',
-  signerName: 'Nombre de quien firma',
-  nameRequired: 'Escribe el nombre',
+  signerName: 'Quién firma',
+  nameRequired: 'Falta el nombre',
   canvas: 'Recuadro de firma',
   signHere: 'Firma aquí con el dedo',
   signatureRequired: 'Haz tu firma aquí. No basta con un punto.',
@@ -25,8 +25,8 @@ export const signature: typeof english = {
   accept: 'Aceptar',
   onBehalf: {
     toggle: 'Por orden',
-    reason: 'Motivo de firmar por orden',
-    placeholder: 'No hay nadie en la nave',
+    reason: 'Motivo',
+    placeholder: 'Nave cerrada',
     reasonRequired: 'Indica el motivo',
     summary: 'Por orden: {{reason}}',
   },
@@ -35,6 +35,6 @@ export const signature: typeof english = {
     link: 'Privacidad',
     title: 'Tus datos',
     notice:
-      'El transportista que figura en la carta de porte guarda tu nombre, tu firma y la hora para acreditar este transporte, como exigen el contrato y la ley. Se conservan en la Unión Europea durante un año después del viaje y solo los ven las partes del envío y las autoridades que los pidan. Nunca aparecen en el documento de control público.\n\nPuedes pedir al transportista acceso, rectificación, supresión, limitación o portabilidad, oponerte a su uso y reclamar ante la Agencia Española de Protección de Datos (aepd.es). Al aceptar, das tu conformidad a que la carta de porte se emita y se conserve en formato electrónico.',
+      'El transportista que figura en la carta de porte guarda tu nombre, tu firma y la hora para acreditar este transporte, como exigen el contrato y la ley. Se conservan en la Unión Europea al menos un año desde el viaje, y después mientras el transportista mantenga su cuenta. Solo los ven las partes del envío y las autoridades que los pidan. Nunca aparecen en el documento de control público.\n\nPuedes pedir al transportista acceso, rectificación, supresión, limitación o portabilidad, oponerte a su uso y reclamar ante la Agencia Española de Protección de Datos (aepd.es). Al aceptar, das tu conformidad a que la carta de porte se emita y se conserve en formato electrónico.',
   },
 };

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CardContent } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
 import { SegmentedControl } from '@/components/Selectors';
@@ -16,8 +17,13 @@ export function SegmentedField<Value extends string>({ error, ...controlProps }:
       <Text aria-hidden variant="label" color={error ? 'error' : 'textSecondary'}>
         {controlProps.label}
       </Text>
-      <SegmentedControl {...controlProps} />
+      <View style={styles.control}>
+        <SegmentedControl {...controlProps} />
+      </View>
       <FieldError message={error} />
     </CardContent>
   );
 }
+
+// Three Spanish labels need part of the card's padding at 320 points.
+const styles = StyleSheet.create({ control: { marginHorizontal: -spacing.sm } });
