@@ -30,8 +30,9 @@ test('tab and help pages', async ({ app, page, t, variant, capture }) => {
 });
 
 test('passkeys', async ({ app, page, t, capture }) => {
-  await addVirtualAuthenticator(page);
   await app.openSignedIn({ path: '/account/passkeys' });
+  // After the navigation, at which a second DevTools session would reset the safe area.
+  await addVirtualAuthenticator(page);
   await page.getByText(t('settings.passkeys.emptyTitle')).waitFor();
   await capture('passkeys-empty');
 
@@ -42,9 +43,12 @@ test('passkeys', async ({ app, page, t, capture }) => {
   await addButton.click();
   await page.getByText(t('settings.passkeys.refused')).waitFor();
   await capture('passkeys-refused');
+});
 
+test('passkeys offline', async ({ app, page, t, capture }) => {
+  await app.openSignedIn({ path: '/settings' });
   await app.setOffline(true);
-  await app.open('/account/passkeys');
+  await page.getByRole('button', { name: t('settings.passkeys.title') }).click();
   await page.getByText(t('common.unreachable')).waitFor();
   await capture('passkeys-offline');
 });

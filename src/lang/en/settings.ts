@@ -83,7 +83,7 @@ export const settings = {
     },
     exportFirst: 'Export my documents first',
     pendingMessage:
-      'They will be lost, and the QR code of a document that is waiting will never work.',
+      'What is not uploaded will be lost, and the QR codes of those documents will never work.',
     paidPlan: 'Deleting the account does not cancel your subscription',
     paidPlanMessage: 'Cancel it in your phone’s store, or with whoever invoices you.',
     sendCode: 'Send me a code',

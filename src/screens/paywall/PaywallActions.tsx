@@ -16,6 +16,11 @@ export function StoreActions({
   const { runAction, pendingAction } = purchase;
   const isPurchasing = pendingAction === 'purchase';
 
+  // The user has paid already, so a second purchase is not offered.
+  if (purchase.failure === 'notRecorded') {
+    return <Button label={t('paywall.restore')} onPress={() => runAction('restore')} />;
+  }
+
   function subscribe() {
     runAction('purchase', {
       onSuccess(outcome) {

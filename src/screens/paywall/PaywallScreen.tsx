@@ -1,10 +1,11 @@
 import { useNavigationState } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { FormScrollView } from '@/components/FormScrollView';
+import { FormScrollView, type FormScrollViewHandle } from '@/components/FormScrollView';
 import { IconCircle } from '@/components/Icon';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Row } from '@/components/Row';
@@ -95,6 +96,11 @@ export function PaywallScreen() {
   const isPaid = useAccountState((state) => state.plan === 'paid');
   const purchase = usePurchase();
   const { failure, isStoreUnavailable } = purchase;
+  const scrollView = useRef<FormScrollViewHandle>(null);
+
+  useEffect(() => {
+    if (failure) scrollView.current?.scrollToTop();
+  }, [failure]);
 
   function finishPurchase() {
     haptics.playFeedback('success');
@@ -128,17 +134,15 @@ export function PaywallScreen() {
   return (
     <Screen>
       <ScreenHeader leading="close" />
-      <FormScrollView>
+      <FormScrollView ref={scrollView}>
+        {failure && (
+          <Banner tone="error" {...t(`paywall.failures.${failure}`, { returnObjects: true })} />
+        )}
         <OfferHeading hasDraft={hasDraft} />
         {isStoreUnavailable && <ContactBanner />}
         <Benefits />
       </FormScrollView>
       <VStack gap={spacing.xs} style={styles.actions}>
-        {failure && (
-          <VStack style={styles.failure}>
-            <Banner tone="error" {...t(`paywall.failures.${failure}`, { returnObjects: true })} />
-          </VStack>
-        )}
         {isStoreUnavailable ? (
           <ContactActions purchase={purchase} />
         ) : (
@@ -153,5 +157,4 @@ export function PaywallScreen() {
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.lg },
   actions: { paddingHorizontal: spacing.margin, paddingTop: spacing.sm },
-  failure: { paddingBottom: spacing.sm },
 });

@@ -1,12 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 export const EXPORT_PRESETS = [
+  'all',
   'thisMonth',
   'lastMonth',
   'lastQuarter',
   'thisYear',
   'lastYear',
-  'all',
 ] as const;
 
 export type ExportPreset = (typeof EXPORT_PRESETS)[number];
