@@ -5,10 +5,11 @@ import { expect, test as baseTest } from '../support';
 type OpenCargoStep = (...parameters: Parameters<typeof createCargoDraft>) => Promise<void>;
 
 const test = baseTest.extend<{ openCargoStep: OpenCargoStep }>({
-  openCargoStep: ({ app }, use) =>
+  openCargoStep: ({ app, page, t }, use) =>
     use(async (...parameters) => {
       const account = await app.createAccount({ shipments: [createCargoDraft(...parameters)] });
       await app.openAccount(account, { path: `/wizard/${account.shipments[0]?.id}` });
+      await expect(page.getByRole('textbox', { name: t('dangerousGoods.unNumber') })).toBeVisible();
     }),
 });
 

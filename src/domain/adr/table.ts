@@ -23,5 +23,5 @@ export const getBundledTable = once(() => indexTable(createBundledTable()));
 
 /** Falls back to the other language: most imported entries have no Spanish text. */
 export function getDisplayText(text: BilingualText, language: Language): string {
-  return text[language] || text.en || text.es;
+  return (text[language] || text.en || text.es).replace(/ (?=°C|%|kPa)/g, '\u00a0');
 }

@@ -41,7 +41,12 @@ export function ManualFields(props: AdrFieldsProps) {
     if (hazardClass === adr.hazardClass) return;
     // Where the class has several labels, the user chooses.
     const labels = HAZARD_LABELS.filter((label) => label.startsWith(hazardClass));
-    onChange({ hazardClass, classificationCode: '', labels: labels.length === 1 ? labels : [] });
+    onChange({
+      hazardClass,
+      classificationCode: '',
+      specialProvision640: '',
+      labels: labels.length === 1 ? labels : [],
+    });
   }
 
   return (
@@ -64,7 +69,7 @@ export function ManualFields(props: AdrFieldsProps) {
           value={adr.packingGroup}
           choices={[...PACKING_GROUPS.map(toChoice), noneChoice]}
           style={styles.field}
-          onChange={(packingGroup) => onChange({ packingGroup })}
+          onChange={(packingGroup) => onChange({ packingGroup, specialProvision640: '' })}
         />
       </FieldRow>
       {!adr.packingGroup && CLASSES_WITH_PACKING_GROUP.includes(adr.hazardClass) && (
