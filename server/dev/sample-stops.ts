@@ -33,9 +33,9 @@ const SAMPLE_STOPS: SampleStop[] = [
   createRestaurant('Venta del Cinca', 41.418, 0.103, '06:00-16:00'),
   createHotel('Hostal Monegros', 41.54, -0.451),
   // Lleida to Perpignan
-  createRestaurant('Fonda del Llobregós', 41.83, 1.17, 'Mo-Sa 07:00-23:00'),
+  createRestaurant('Fonda del Llobregós', 41.85, 1.13, 'Mo-Sa 07:00-23:00'),
   createSecureTruckPark('Truck Park Solsonès', 42.09, 1.63),
-  createHotel('Hotel Serra del Cadí', 42.31, 2.18),
+  createHotel('Hotel Serra del Cadí', 42.34, 2.15),
   createSecureTruckPark('Relais Routier des Aspres', 42.68, 2.87),
   // Onda to Getafe
   createTruckPark('Área de servicio Alto Palancia', 40.03, -0.85),
