@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import { getDelivery } from '../lifecycle';
-import { cleanText, createSearchMatcher, joinParts, toSearchText } from '../text';
+import { createSearchMatcher, joinParts, toSearchText } from '../text';
 import type {
   DraftGoodsLine,
   DraftShipment,
@@ -106,7 +106,7 @@ export function getSignerNames(shipments: readonly IssuedShipment[], partyName: 
   return uniqBy(names, toSearchText);
 }
 
-/** Fills the place, and the company that was there unless the draft already names one. */
+/** Fills the place and the company that was there, both of which the suggestion shows. */
 export function applyVisitedPlace(
   draft: DraftShipment,
   role: PlaceRole,
@@ -114,7 +114,6 @@ export function applyVisitedPlace(
 ): DraftShipment {
   const updatedDraft = setRoutePlace(draft, role, place);
   const partyRole = PARTY_AT_PLACE[role];
-  if (cleanText(draft[partyRole].name)) return updatedDraft;
   return { ...updatedDraft, [partyRole]: toDraftParty(party, partyRole, updatedDraft) };
 }
 
