@@ -1,7 +1,7 @@
 export const paywall = {
-  title: 'Keep issuing, with no limit',
+  title: 'Keep issuing,\nwith no limit',
   draftSaved: 'Your draft is saved. You can issue it as soon as you subscribe.',
-  offer: 'The first {{limit}} shipments are free. The store shows the price before you pay.',
+  offer: 'The first {{limit}} shipments are free. After that you need a plan.',
   benefits: {
     unlimited: { title: 'Unlimited shipments', subtitle: 'Control document, waybill and CMR' },
     offline: { title: 'Works with no signal', subtitle: 'Uploads when the signal returns' },

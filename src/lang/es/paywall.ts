@@ -1,9 +1,9 @@
 import type { paywall as english } from '../en/paywall';
 
 export const paywall: typeof english = {
-  title: 'Sigue emitiendo, sin límite',
+  title: 'Sigue emitiendo,\nsin límite',
   draftSaved: 'Tu borrador está guardado. Podrás emitirlo en cuanto te suscribas.',
-  offer: 'Los {{limit}} primeros envíos son gratis. La tienda te enseña el precio antes de pagar.',
+  offer: 'Los {{limit}} primeros envíos son gratis. Después necesitas un plan.',
   benefits: {
     unlimited: {
       title: 'Envíos ilimitados',
