@@ -68,6 +68,14 @@ test('a liquefied gas counts by weight even if it has litres', () => {
   expect(getPoints(createLineInLitres('UN1965', '10')).totalPoints).toBe(720 * 3);
 });
 
+test('an article counts by weight even if it has a volume', () => {
+  const line = createChosenLine('UN3480', {
+    weightKg: '400',
+    otherQuantity: { amount: '0,3', unit: 'm3' },
+  });
+  expect(getPoints(line).totalPoints).toBe(1200);
+});
+
 test('cubic metres count as litres', () => {
   const line = createChosenLine('UN1202', { otherQuantity: { amount: '0,8', unit: 'm3' } });
   expect(getPoints(line).totalPoints).toBe(800);

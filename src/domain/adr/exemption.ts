@@ -22,7 +22,6 @@ const LITRE_CLASSIFICATION_CODES: Record<string, RegExp> = {
   '8': /^C([13579]|[FSWOT]1|[FO]T)$/,
   '9': /^M6$/,
 };
-const LIQUEFIED_OR_DISSOLVED_GAS_CODE = /^[234]/;
 
 export type ExemptionLine = AdrValues &
   Pick<GoodsLine, 'weightKg' | 'otherQuantity'> & {
@@ -53,19 +52,23 @@ function getCategory({ adr }: ExemptionLine): TransportCategory | undefined {
   return category && category !== '0' && adr?.isEmptyUncleaned ? '4' : category;
 }
 
-function getLitres({ otherQuantity, hazardClass, adr }: ExemptionLine): number | undefined {
+function isCountedInLitres({ hazardClass = '', adr }: ExemptionLine): boolean {
+  return LITRE_CLASSIFICATION_CODES[hazardClass]?.test(adr?.classificationCode ?? '') ?? false;
+}
+
+/** Returns the volume if it is the figure that counts. A solid's volume never is. */
+function getLitres(line: ExemptionLine): number | undefined {
+  const { otherQuantity, weightKg = 0, adr } = line;
   if (!otherQuantity || otherQuantity.unit === 'units') return undefined;
-  if (hazardClass === '2' && LIQUEFIED_OR_DISSOLVED_GAS_CODE.test(adr?.classificationCode ?? '')) {
-    return undefined;
-  }
-  return otherQuantity.unit === 'm3' ? otherQuantity.amount * 1000 : otherQuantity.amount;
+  const litres = otherQuantity.unit === 'm3' ? otherQuantity.amount * 1000 : otherQuantity.amount;
+  if (isCountedInLitres(line)) return litres;
+  // Without a classification code the physical state is unknown, so the larger figure counts.
+  return !adr?.classificationCode && litres > weightKg ? litres : undefined;
 }
 
 /** 900 kg of diesel is over 1,000 litres, so the weight must not stand in for the volume. */
 function isMissingLitres(line: ExemptionLine): boolean {
-  const codePattern = LITRE_CLASSIFICATION_CODES[line.hazardClass ?? ''];
-  const isCountedInLitres = codePattern?.test(line.adr?.classificationCode ?? '') ?? false;
-  return isCountedInLitres && getCategory(line) !== '4' && getLitres(line) === undefined;
+  return isCountedInLitres(line) && getCategory(line) !== '4' && getLitres(line) === undefined;
 }
 
 /** Removes binary rounding errors, which would put a load of exactly 1,000 points over the limit. */
