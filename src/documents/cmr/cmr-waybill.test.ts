@@ -96,6 +96,15 @@ test('law 3: carriage that the sender pays is marked as paid', async () => {
   expect(getBoxText((await renderCmr(international)).text, 14)).toContain('Porte pagado');
 });
 
+test('law 3: carriage that the recipient hired and pays is marked as forward', async () => {
+  const { text } = await renderCmr({
+    ...international,
+    contractualShipper: international.recipient,
+    price: { kind: 'amount', amountEur: 780, payer: 'contractualShipper' },
+  });
+  expect(getBoxText(text, 14)).toContain('Porte debido');
+});
+
 test('a delivered CMR with every box filled fits one page', async () => {
   expect((await renderCmr(completeShipment)).pageTexts).toHaveLength(1);
 });

@@ -87,9 +87,12 @@ function renderPartyBoxes(shipment: PrintableShipment): Html {
   );
 }
 
-function formatPaymentTerms({ price }: PrintableShipment): string {
+function formatPaymentTerms(shipment: PrintableShipment): string {
+  const { price, recipient } = shipment;
   if (price.kind === 'separateContract') return formatPhrase('separateContract');
-  return formatPhrase(price.payer === 'recipient' ? 'carriageForward' : 'carriagePaid');
+  // The contractual shipper can be the recipient.
+  const isPaidByRecipient = price.payer !== 'sender' && isEqual(shipment[price.payer], recipient);
+  return formatPhrase(isPaidByRecipient ? 'carriageForward' : 'carriagePaid');
 }
 
 function renderCharges({ price, cmr }: PrintableShipment): Html {
