@@ -6,7 +6,10 @@ const MARK = '[dato personal omitido]';
 
 const shipment: PrintableShipment = {
   ...samples.national,
-  companions: [{ name: 'María de la O Peña', idNumber: '' }],
+  companions: [
+    { name: 'María de la O Peña', idNumber: '' },
+    { name: 'Santiago', idNumber: '' },
+  ],
 };
 
 test.each([
@@ -25,6 +28,7 @@ test.each([
   'Descarga en María de Huerva',
   'Jordi Vilanova abre el almacén',
   'Pedido 912345678Z',
+  'Preguntar por Santiago',
 ])('"%s" is left as it is', (observations) => {
   expect(getPublicContent({ ...shipment, observations }).observations).toBe(observations);
 });

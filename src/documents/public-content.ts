@@ -16,7 +16,8 @@ function listNameForms(name: string): string[] {
   const words = toSearchText(name).split(' ');
   return words.flatMap((word, index) => {
     const endsWithSurname = index > 0 && word.length > MAX_PARTICLE_LENGTH;
-    return endsWithSurname || index === words.length - 1 ? words.slice(0, index + 1).join('') : [];
+    const isFullName = index > 0 && index === words.length - 1;
+    return endsWithSurname || isFullName ? words.slice(0, index + 1).join('') : [];
   });
 }
 
