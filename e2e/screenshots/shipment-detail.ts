@@ -99,7 +99,7 @@ test('waiting for signal, then failed', async ({ app, page, t, capture }) => {
   // Each reconnection is an attempt that skips the backoff.
   await app.setControls({
     fault: { type: 'refuse', status: 500 },
-    faultRoute: 'PUT /shipments/:id',
+    faultRoute: 'PUT /shipments/{id}',
   });
   await expect(async () => {
     await app.setOffline(true);

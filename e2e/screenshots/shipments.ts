@@ -46,7 +46,7 @@ test('sync states', async ({ app, page, t, capture }) => {
   await app.setControls({
     isOffline: false,
     fault: { type: 'delay', delayMs: 10_000 },
-    faultRoute: 'PUT /shipments/:id',
+    faultRoute: 'PUT /shipments/{id}',
   });
   await expect(page.getByText(t('shipments.syncState.uploading'), { exact: true })).toBeVisible();
   await capture('uploading');
@@ -56,7 +56,7 @@ test('upload refused', async ({ app, page, t, capture }) => {
   await app.openSignedIn({ shipments: [samples.national] });
   await app.setControls({
     fault: { type: 'refuse', status: 422 },
-    faultRoute: 'PUT /shipments/:id',
+    faultRoute: 'PUT /shipments/{id}',
   });
   await page.getByRole('button', { name: /2027-0001/ }).click();
   await changeVehicle(page, t);

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 const DEFAULT_ICONS = {
   neutral: 'information-circle',
@@ -24,6 +25,7 @@ export type BannerProps = {
 
 export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], action }: BannerProps) {
   const colors = useColors();
+  useAnnouncement(tone === 'neutral' ? undefined : title);
   return (
     <VStack role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }]}>
       <HStack gap={10} style={styles.top}>

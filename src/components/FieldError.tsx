@@ -4,11 +4,13 @@ import { spacing } from '@/theme';
 import { ErrorViewsContext } from './FormScrollView';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 /** Renders nothing without a message. */
 export function FieldError({ message }: { message?: string }) {
   const view = useRef<ComponentRef<typeof View>>(null);
   const errorViews = use(ErrorViewsContext);
+  useAnnouncement(message);
 
   useEffect(() => {
     const errorView = view.current;
@@ -19,7 +21,7 @@ export function FieldError({ message }: { message?: string }) {
 
   if (!message) return null;
   return (
-    <View ref={view} role="alert" aria-live="polite" collapsable={false} style={styles.error}>
+    <View ref={view} role="alert" collapsable={false} style={styles.error}>
       <Icon name="alert-circle" size={17} color="error" />
       <Text variant="labelStrong" color="error">
         {message}

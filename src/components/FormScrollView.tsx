@@ -11,6 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardController,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -47,12 +48,19 @@ export function FormScrollView({
   const [errorScrollCount, setErrorScrollCount] = useState(0);
   const isMotionReduced = useReducedMotion();
 
+  // A closing keyboard moves the content, so both wait until it has closed.
   useImperativeHandle(
     ref,
     () => ({
-      scrollToTop: () => scrollView.current?.scrollTo({ y: 0, animated: false }),
+      scrollToTop() {
+        const scroll = () => scrollView.current?.scrollTo({ y: 0, animated: false });
+        scroll();
+        void KeyboardController.dismiss().then(scroll);
+      },
       // The effect below scrolls once the errors set in the same event have rendered.
-      scrollToFirstError: () => setErrorScrollCount((count) => count + 1),
+      scrollToFirstError() {
+        void KeyboardController.dismiss().then(() => setErrorScrollCount((count) => count + 1));
+      },
     }),
     [],
   );
@@ -72,6 +80,7 @@ export function FormScrollView({
     <KeyboardAwareScrollView
       ref={scrollView}
       bottomOffset={KEYBOARD_CLEARANCE}
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.container}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useColors } from '@/contexts/settings';
+import { joinParts } from '@/domain/text';
 import { radius, sizes, spacing, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -81,6 +82,10 @@ export function Row({
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
+      // Otherwise the name would include the icons' glyphs.
+      aria-label={
+        children || trailing ? undefined : joinParts([label, title, subtitle, value], ' ')
+      }
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -107,6 +112,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
     <Touchable
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >

@@ -99,7 +99,10 @@ export function TabScrollView({ children }: { children: ReactNode }) {
   const { useTabBarInset } = useServices().views;
   const paddingBottom = useTabBarInset() + spacing.margin;
   return (
-    <ScrollView contentContainerStyle={[styles.tabContent, { paddingBottom }]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.tabContent, { paddingBottom }]}
+    >
       {children}
     </ScrollView>
   );

@@ -24,6 +24,8 @@ import { TextInput, type TextInputProps } from './TextInput';
 /** The server's limit for any text. */
 const MAX_TEXT_LENGTH = 2000;
 
+export type TextFieldHandle = { focus(): void };
+
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'ref'> & {
   label: string;
   error?: string;
@@ -31,10 +33,13 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'ref'> & {
   /** A unit or a small control after the input. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<{ focus(): void }>;
+  ref?: Ref<TextFieldHandle>;
 };
 
-/** A label over an input, for use in a `Card`. By default the return key moves to the next field. */
+/**
+ * A label over an input, for use in a `Card`. By default the return key moves to the next field.
+ * In a sheet, which is another window on Android, `onSubmitEditing` must focus that field.
+ */
 export function TextField({
   label,
   error,

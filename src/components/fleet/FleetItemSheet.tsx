@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
@@ -6,7 +7,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { SwitchRow } from '../Row';
 import { Sheet } from '../Sheet';
-import { TextField } from '../TextField';
+import { TextField, type TextFieldHandle } from '../TextField';
 import { useFormSheet } from '../use-form-sheet';
 import { FleetItemNameField } from './FleetItemNameField';
 import { SheetForm } from './SheetForm';
@@ -25,6 +26,7 @@ export function FleetItemSheet({ kind, item, onSaved, onClose }: Props) {
     onClose();
   });
   const bindField = useFleetField(form);
+  const idNumberField = useRef<TextFieldHandle>(null);
   const sheet = useFormSheet(form.dirty, onClose);
 
   async function deleteItem(deletedItem: FleetItem) {
@@ -58,6 +60,7 @@ export function FleetItemSheet({ kind, item, onSaved, onClose }: Props) {
         <Card>
           <FleetItemNameField
             {...bindField('name')}
+            onSubmitEditing={() => idNumberField.current?.focus()}
             kind={kind}
             autoFocus={!item}
             returnKeyType={kind === 'driver' ? undefined : 'done'}
@@ -65,6 +68,7 @@ export function FleetItemSheet({ kind, item, onSaved, onClose }: Props) {
           {kind === 'driver' && (
             <TextField
               {...bindField('idNumber')}
+              ref={idNumberField}
               label={t('fleet.idNumber')}
               placeholder={t('common.optional')}
               autoCapitalize="characters"

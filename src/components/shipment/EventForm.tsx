@@ -36,7 +36,8 @@ export function EventForm({ shipment, title, submitLabel, isDirty, createEvent, 
 
   const [isLeaving, setIsLeaving] = useState(false);
   const allowRemoval = usePreventRemove(isDirty && !isLeaving, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
+    // A version that is being printed is stored whatever the answer.
+    if (submission.isPending || !(await confirmDiscard())) return;
     setIsLeaving(true);
     repeat();
   });

@@ -35,7 +35,7 @@ export const signIn = {
   errors: {
     invalidEmail: 'Enter a whole address, such as name@company.com',
     invalidCode: 'Code invalid or expired',
-    tooManyAttempts: 'Too many attempts. Wait a few minutes and ask for a new code.',
+    tooManyAttempts: 'Too many attempts. Ask for a new code later; it can take up to an hour.',
     passkeyRefused: 'That passkey did not work. Sign in with your e-mail.',
     unreachable: 'We could not reach the server. Check your signal and try again.',
   },

@@ -38,7 +38,8 @@ export const signIn: typeof english = {
   errors: {
     invalidEmail: 'Escribe la dirección completa, como nombre@empresa.es',
     invalidCode: 'El código no es válido o ha caducado',
-    tooManyAttempts: 'Demasiados intentos. Espera unos minutos y pide otro código.',
+    tooManyAttempts:
+      'Demasiados intentos. Pide otro código más tarde; puede hacer falta esperar una hora.',
     passkeyRefused: 'La llave de acceso no ha funcionado. Entra con tu correo.',
     unreachable: 'No hemos podido conectar. Comprueba la cobertura y vuelve a intentarlo.',
   },

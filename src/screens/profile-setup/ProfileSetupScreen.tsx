@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ import { VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useConfirmDiscard } from '@/components/use-confirm-discard';
-import { useAccount, useAccountState } from '@/contexts/account';
+import { useAccount } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { HOME_COUNTRY_CODE } from '@/domain/countries';
@@ -52,7 +51,6 @@ export function ProfileSetupScreen() {
   const { signOut } = useSession();
   const account = useAccount();
   const confirmDiscard = useConfirmDiscard();
-  const hasCarrier = useAccountState((state) => state.fleet.carrier !== undefined);
   const scrollView = useRef<FormScrollViewHandle>(null);
   // Fixed ids, so that a second attempt after a failed write adds no duplicates.
   const [items] = useState(() =>
@@ -91,7 +89,6 @@ export function ProfileSetupScreen() {
     if (!form.dirty || (await confirmDiscard())) await signOut();
   }
 
-  if (hasCarrier) return <Redirect href="/" />;
   return (
     <Screen>
       <FormScrollView ref={scrollView}>

@@ -51,12 +51,15 @@ function RootStack() {
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={status === 'signedIn'}>
+        <Stack.Protected guard={status === 'signedIn'} redirectTo="sign-in">
           <Stack.Screen name="(signed-in)" />
         </Stack.Protected>
-        <Stack.Protected guard={status === 'signedOut'}>
+        <Stack.Protected guard={status === 'signedOut'} redirectTo="(signed-in)">
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
+        {/* iOS would put a pushed screen behind the modal Paywall that links to them. */}
+        <Stack.Screen name="legal/terms" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="legal/privacy" options={{ presentation: 'modal' }} />
       </Stack>
     </ThemeProvider>
   );

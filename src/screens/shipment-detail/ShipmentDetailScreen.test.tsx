@@ -164,7 +164,7 @@ describe('uploads', () => {
 
   test('after five failures the retry button uploads the shipment', async () => {
     const app = await openShipment();
-    app.faults.setFault('PUT /shipments/:id', { type: 'refuse', status: 500 });
+    app.faults.setFault('PUT /shipments/{id}', { type: 'refuse', status: 500 });
     await chooseAction('Cancel shipment');
     await advanceTime(7 * 60_000);
     app.faults.clearFaults();
