@@ -1,3 +1,4 @@
+import { formatLocalAddress } from '@/domain/address';
 import { HOME_COUNTRY_CODE, getCountryName } from '@/domain/countries';
 import { getStatus, getTotalWeightKg } from '@/domain/lifecycle';
 import { formatNumber, formatWeight } from '@/domain/number-format';
@@ -38,8 +39,7 @@ export function formatCountry(countryCode: string, scope: Scope): string {
 }
 
 export function formatAddress(place: Place, scope: Scope): string {
-  const locality = joinParts([place.postalCode, place.town], ' ');
-  return joinParts([place.address, locality, formatCountry(place.countryCode, scope)], ', ');
+  return joinParts([formatLocalAddress(place), formatCountry(place.countryCode, scope)], ', ');
 }
 
 export function formatParty({ name, taxId, address }: Party, scope: Scope): string {

@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import { CurrentPlates } from '@/components/shipment/CurrentPlates';
 import { SignatureCard } from '@/components/signature/SignatureCard';
 import { useLanguage } from '@/contexts/settings';
-import { getCountryName } from '@/domain/countries';
+import { formatAddress } from '@/domain/address';
 import { getDelivery } from '@/domain/lifecycle';
 import { formatNumber } from '@/domain/number-format';
 import { joinParts } from '@/domain/text';
@@ -48,19 +48,13 @@ export function DetailsTab({ shipment }: Props) {
   );
 }
 
-function useAddressFormat() {
-  const language = useLanguage();
-  return ({ address, postalCode, town, countryCode }: Place) =>
-    joinParts(
-      [address, joinParts([postalCode, town], ' '), getCountryName(countryCode, language)],
-      ', ',
-    );
-}
-
 function RouteSection({ shipment }: Props) {
   const { t } = useTranslation();
-  const formatAddress = useAddressFormat();
-  const toRouteEnd = (place: Place) => ({ title: place.town, subtitle: formatAddress(place) });
+  const language = useLanguage();
+  const toRouteEnd = (place: Place) => ({
+    title: place.town,
+    subtitle: formatAddress(place, language),
+  });
   return (
     <Section title={t('shipments.details.route')}>
       <Card>
@@ -89,12 +83,15 @@ function RouteSection({ shipment }: Props) {
 
 function PartiesSection({ shipment }: Props) {
   const { t } = useTranslation();
-  const formatAddress = useAddressFormat();
+  const language = useLanguage();
   const { carrier } = shipment;
 
   function renderParty(role: 'contractualShipper' | 'sender' | 'recipient') {
     const { name, taxId, address } = shipment[role];
-    return renderDetailRow(t(`shipments.details.${role}`), name, [taxId, formatAddress(address)]);
+    return renderDetailRow(t(`shipments.details.${role}`), name, [
+      taxId,
+      formatAddress(address, language),
+    ]);
   }
 
   return (
