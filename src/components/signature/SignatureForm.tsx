@@ -19,7 +19,9 @@ import { SignatureCanvas } from './SignatureCanvas';
 
 export type SignatureFormProps = {
   role: Signature['role'];
-  initialSignerName?: string;
+  expectedSignerName?: string;
+  /** The signature being redone. Its name and reason are prefilled. */
+  previousSignature?: Signature;
   signerNameSuggestions?: readonly string[];
   /** What is being signed, in one line. */
   summary: string;
@@ -32,7 +34,8 @@ const MAX_SUGGESTION_COUNT = 3;
 
 export function SignatureForm({
   role,
-  initialSignerName = '',
+  expectedSignerName = '',
+  previousSignature,
   signerNameSuggestions = [],
   summary,
   onAccept,
@@ -42,8 +45,8 @@ export function SignatureForm({
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [typedName, setTypedName] = useState(initialSignerName);
-  const [typedReason, setTypedReason] = useState<string>();
+  const [typedName, setTypedName] = useState(previousSignature?.signerName ?? expectedSignerName);
+  const [typedReason, setTypedReason] = useState(previousSignature?.onBehalfOfReason);
   const [showsSuggestions, setShowsSuggestions] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
 
@@ -57,7 +60,7 @@ export function SignatureForm({
   };
   const visibleErrors = showsErrors ? errors : undefined;
 
-  const matchesName = createSearchMatcher(typedName === initialSignerName ? '' : typedName);
+  const matchesName = createSearchMatcher(typedName === expectedSignerName ? '' : typedName);
   const suggestedNames = signerNameSuggestions
     .filter((name) => name !== signerName && matchesName(toSearchText(name)))
     .slice(0, MAX_SUGGESTION_COUNT);
@@ -164,7 +167,7 @@ export function SignatureForm({
             onPress={() => {
               setTypedReason(isOnBehalf ? undefined : '');
               // Whoever signs for another does so in their own name.
-              if (!isOnBehalf && typedName === initialSignerName) setTypedName('');
+              if (!isOnBehalf && typedName === expectedSignerName) setTypedName('');
             }}
             style={styles.checkbox}
           >

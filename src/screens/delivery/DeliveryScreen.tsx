@@ -142,7 +142,8 @@ function DeliveryForm({ shipment }: ShipmentProps) {
       {isSigning && (
         <SignaturePad
           role="recipient"
-          initialSignerName={signature?.signerName ?? signerNames[0]}
+          expectedSignerName={signerNames[0]}
+          previousSignature={signature}
           signerNameSuggestions={signerNames}
           summary={joinParts([load, formatRoute(shipment.origin.town, shipment.destination.town)])}
           onAccept={(accepted) => {

@@ -106,9 +106,8 @@ export function SignaturesStep({ form, recentShipments, onEditStep, onIncomplete
       {signingRole && (
         <SignaturePad
           role={signingRole}
-          initialSignerName={
-            findSignature(draft, signingRole)?.signerName ?? signerNames[signingRole][0]
-          }
+          expectedSignerName={signerNames[signingRole][0]}
+          previousSignature={findSignature(draft, signingRole)}
           signerNameSuggestions={signerNames[signingRole]}
           summary={joinParts([
             content.goods.length === 1
