@@ -30,6 +30,8 @@ const importZones = [
   {
     target: ['./src', './index.tsx', './plugins', './app.config.ts'],
     from: ['./dev', './e2e', './server'],
+    // The app and the server share one bundled ADR table.
+    except: ['./src/adr/bundled'],
     message: 'The release must build without this directory.',
   },
 ];
