@@ -30,8 +30,6 @@ const importZones = [
   {
     target: ['./src', './index.tsx', './plugins', './app.config.ts'],
     from: ['./dev', './e2e', './server'],
-    // The app and the server share one bundled ADR table.
-    except: ['./src/adr/bundled'],
     message: 'The release must build without this directory.',
   },
 ];
