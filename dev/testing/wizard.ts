@@ -53,13 +53,26 @@ export async function pressButton(name: string | RegExp) {
   await advanceTime(0);
 }
 
-/** Draws one stroke through `points` on the open signature pad. */
-export async function drawStroke(...points: [x: number, y: number][]) {
-  const canvas = await screen.findByLabelText('Signing area');
-  for (const [index, [x, y]] of points.entries()) {
-    const nativeEvent = { identifier: 0, pageX: x, pageY: y, locationX: x, locationY: y };
-    await fireEvent(canvas, index === 0 ? 'responderGrant' : 'responderMove', { nativeEvent });
-  }
+type Position = [x: number, y: number];
+
+/** Sends one responder event of the touch `identifier` to the open signature pad. */
+export async function fireTouch(
+  phase: 'Grant' | 'Start' | 'Move' | 'End',
+  identifier: number,
+  [x, y]: Position,
+) {
+  const touch = { identifier, pageX: x, pageY: y, locationX: x, locationY: y };
+  await fireEvent(await screen.findByLabelText('Signing area'), `responder${phase}`, {
+    nativeEvent: { ...touch, changedTouches: [touch] },
+  });
+}
+
+/** Draws one stroke, with no other touch down. */
+export async function drawStroke(start: Position, ...positions: Position[]) {
+  await fireTouch('Grant', 0, start);
+  await fireTouch('Start', 0, start);
+  for (const position of positions) await fireTouch('Move', 0, position);
+  await fireTouch('End', 0, positions.at(-1) ?? start);
 }
 
 export async function signOnPad() {

@@ -1,18 +1,12 @@
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/contexts/settings';
-import {
-  fitStrokes,
-  MAX_STROKE_COUNT,
-  toStrokePath,
-  type Point,
-  type Size,
-  type Stroke,
-} from '@/domain/signature/strokes';
+import { toStrokePath, type Stroke } from '@/domain/signature/strokes';
 import { fixedColors, maxFontScale, palettes, radius, spacing } from '@/theme';
 import { Text } from '../Text';
+import { useStrokeResponder, type StrokeHandlers } from './use-stroke-responder';
 
 export const inkProps = {
   fill: 'none',
@@ -25,56 +19,19 @@ const StrokePath = memo(function StrokePath({ stroke }: { stroke: Stroke }) {
   return <Path d={toStrokePath(stroke, 1)} strokeWidth={3.5} {...inkProps} />;
 });
 
-type Props = {
-  strokes: Stroke[];
-  error?: string;
-  onChange(update: (strokes: Stroke[]) => Stroke[]): void;
-  onStrokeStart(): void;
-};
+type Props = StrokeHandlers & { strokes: Stroke[]; error?: string };
 
-export function SignatureCanvas({ strokes, error, onChange, onStrokeStart }: Props) {
+export function SignatureCanvas({ strokes, error, ...handlers }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const size = useRef<Size>(undefined);
-  const activeTouch = useRef<{ identifier: number; canvasOrigin: Point }>(undefined);
-
-  function startStroke({ nativeEvent }: GestureResponderEvent) {
-    const { identifier, pageX, pageY, locationX: x, locationY: y } = nativeEvent;
-    activeTouch.current = undefined;
-    if (strokes.length >= MAX_STROKE_COUNT) return;
-    // On Android locationX changes its origin once the finger leaves the view, and pageX does not.
-    activeTouch.current = { identifier, canvasOrigin: { x: pageX - x, y: pageY - y } };
-    onChange((current) => [...current, [{ x, y }]]);
-    onStrokeStart();
-  }
-
-  function extendStroke({ nativeEvent }: GestureResponderEvent) {
-    const touch = [nativeEvent, ...(nativeEvent.changedTouches ?? [])].find(
-      ({ identifier }) => identifier === activeTouch.current?.identifier,
-    );
-    if (!touch || !activeTouch.current) return;
-    const { x, y } = activeTouch.current.canvasOrigin;
-    const point = { x: touch.pageX - x, y: touch.pageY - y };
-    onChange((current) => [...current.slice(0, -1), [...(current.at(-1) ?? []), point]]);
-  }
-
-  function resizeStrokes({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const previous = size.current;
-    size.current = layout;
-    if (!previous || (layout.width === previous.width && layout.height >= previous.height)) return;
-    onChange((current) => fitStrokes(current, layout, layout.width / previous.width));
-  }
+  const responderProps = useStrokeResponder(handlers);
 
   return (
     <View
       accessible
       role="img"
       aria-label={t('signature.canvas')}
-      onLayout={resizeStrokes}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={startStroke}
-      onResponderMove={extendStroke}
+      {...responderProps}
       style={[styles.canvas, { borderColor: error ? colors.error : colors.border }]}
     >
       <View style={styles.drawing}>

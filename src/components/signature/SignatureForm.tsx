@@ -16,6 +16,7 @@ import { TextField } from '../TextField';
 import { Touchable } from '../Touchable';
 import { PrivacySummary } from './PrivacyNotice';
 import { SignatureCanvas } from './SignatureCanvas';
+import type { StrokeHandlers } from './use-stroke-responder';
 
 export type SignatureFormProps = {
   role: Signature['role'];
@@ -30,6 +31,12 @@ export type SignatureFormProps = {
   onClose(): void;
 };
 
+type Props = SignatureFormProps & {
+  strokes: Stroke[];
+  onChangeStrokes: StrokeHandlers['onChange'];
+  onShowNotice(): void;
+};
+
 const MAX_SUGGESTION_COUNT = 3;
 
 export function SignatureForm({
@@ -38,13 +45,14 @@ export function SignatureForm({
   previousSignature,
   signerNameSuggestions = [],
   summary,
+  strokes,
+  onChangeStrokes,
   onAccept,
   onClose,
   onShowNotice,
-}: SignatureFormProps & { onShowNotice(): void }) {
+}: Props) {
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
-  const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [typedName, setTypedName] = useState(previousSignature?.signerName ?? expectedSignerName);
   const [typedReason, setTypedReason] = useState(previousSignature?.onBehalfOfReason);
   const [showsSuggestions, setShowsSuggestions] = useState(false);
@@ -136,7 +144,7 @@ export function SignatureForm({
         <SignatureCanvas
           strokes={strokes}
           error={visibleErrors?.strokes}
-          onChange={setStrokes}
+          onChange={onChangeStrokes}
           onStrokeStart={endNameEditing}
         />
         {showsSuggestions && !isOnBehalf && (
@@ -181,7 +189,7 @@ export function SignatureForm({
           label={t('signature.clear')}
           variant="secondary"
           isCompact
-          onPress={() => setStrokes([])}
+          onPress={() => onChangeStrokes(() => [])}
         />
         <Button
           label={t('signature.accept')}

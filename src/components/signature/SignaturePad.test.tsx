@@ -4,6 +4,7 @@ import { advanceTime } from '@dev/testing';
 import {
   drawStroke,
   fillField,
+  fireTouch,
   getField,
   loadStoredDrafts,
   openDraft,
@@ -26,21 +27,70 @@ async function loadSignatures(app: Awaited<ReturnType<typeof openPad>>) {
 const resizeCanvas = (width: number, height: number) =>
   fireEvent(getField('Signing area'), 'layout', { nativeEvent: { layout: { width, height } } });
 
+const CLOSE_ACTIONS = [
+  ['Close', () => fireEvent.press(getField('Close', screen.getAllByLabelText('Close').length - 1))],
+  ['the Android back button', () => fireEvent(getField('Signing area'), 'requestClose')],
+] as const;
+
 describe('signature pad', () => {
-  it.each([
-    ['Accept', signOnPad],
-    [
-      'Close',
-      () => fireEvent.press(getField('Close', screen.getAllByLabelText('Close').length - 1)),
-    ],
-    ['the Android back button', () => fireEvent(getField('Signing area'), 'requestClose')],
-  ])('is in landscape, and restores portrait on %s', async (_name, leavePad) => {
+  it.each([['Accept', signOnPad], ...CLOSE_ACTIONS])(
+    'is in landscape, and restores portrait on %s',
+    async (_name, leavePad) => {
+      const app = await openPad('driver');
+      expect(app.services.display.orientation).toBe('landscape');
+
+      await leavePad();
+
+      expect(app.services.display.orientation).toBe('portrait');
+    },
+  );
+
+  it.each(CLOSE_ACTIONS)('asks before %s discards strokes', async (_name, closePad) => {
     const app = await openPad('driver');
-    expect(app.services.display.orientation).toBe('landscape');
+    app.services.dialogs.answer = false;
+    await drawStroke([100, 50], [400, 150]);
 
-    await leavePad();
+    await closePad();
 
-    expect(app.services.display.orientation).toBe('portrait');
+    expect(app.services.dialogs.questions).toHaveLength(1);
+    expect(getField('Signing area')).toBeOnTheScreen();
+  });
+
+  it('starts the driver’s signature on an empty canvas', async () => {
+    await openPad('sender');
+
+    await signOnPad();
+
+    expect(screen.getByText('Sign here with your finger')).toBeOnTheScreen();
+  });
+
+  it('draws with a second finger while a thumb rests, and drops the thumb’s mark', async () => {
+    const app = await openPad('driver');
+    await fireTouch('Grant', 0, [10, 200]);
+    await fireTouch('Start', 0, [10, 200]);
+
+    await fireTouch('Start', 1, [300, 50]);
+    await fireTouch('Move', 0, [12, 201]);
+    await fireTouch('Move', 1, [392, 142]);
+    await fireTouch('End', 1, [392, 142]);
+    await fireTouch('End', 0, [12, 201]);
+    await pressButton('Accept');
+
+    expect(await loadSignatures(app)).toMatchObject([{ svgPath: 'M208 8q184 184 184 184' }]);
+  });
+
+  it('prefills the substitute’s name and reason when signing again', async () => {
+    const signatures = samples.national.signatures.map((signature) => ({
+      ...signature,
+      signerName: 'Pau Roig',
+      onBehalfOfReason: 'Nave cerrada',
+    }));
+    await openDraft({ signatures: signatures.slice(0, 1) });
+
+    await pressButton(/Sign again/);
+
+    expect(getField('Name of the signer')).toHaveDisplayValue('Pau Roig');
+    expect(getField('Reason')).toHaveDisplayValue('Nave cerrada');
   });
 
   it('case 10: refuses a dot alone', async () => {

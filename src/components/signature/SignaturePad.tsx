@@ -2,13 +2,18 @@ import { useEffect, useState } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useServices } from '@/contexts/services';
+import type { Stroke } from '@/domain/signature/strokes';
+import type { Signature } from '@/domain/types';
 import { Screen } from '../Screen';
+import { useConfirmDiscard } from '../use-confirm-discard';
 import { PrivacyNotice } from './PrivacyNotice';
 import { SignatureForm, type SignatureFormProps } from './SignatureForm';
 
 /** A full-screen landscape modal, open while mounted. A new `role` starts a new signature. */
 export function SignaturePad(props: SignatureFormProps) {
   const { display } = useServices();
+  const confirmDiscard = useConfirmDiscard();
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [showsNotice, setShowsNotice] = useState(false);
 
   useEffect(() => {
@@ -18,6 +23,15 @@ export function SignaturePad(props: SignatureFormProps) {
     return () => void display.lockOrientation('portrait').catch(() => undefined);
   }, [display]);
 
+  function acceptSignature(signature: Signature) {
+    setStrokes([]);
+    props.onAccept(signature);
+  }
+
+  async function closePad() {
+    if (strokes.length === 0 || (await confirmDiscard())) props.onClose();
+  }
+
   return (
     <Modal
       animationType="fade"
@@ -25,7 +39,7 @@ export function SignaturePad(props: SignatureFormProps) {
       supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={showsNotice ? () => setShowsNotice(false) : props.onClose}
+      onRequestClose={showsNotice ? () => setShowsNotice(false) : closePad}
     >
       {/* A modal is a window of its own, with its own insets. */}
       <SafeAreaProvider>
@@ -35,6 +49,10 @@ export function SignaturePad(props: SignatureFormProps) {
               <SignatureForm
                 key={props.role}
                 {...props}
+                strokes={strokes}
+                onChangeStrokes={setStrokes}
+                onAccept={acceptSignature}
+                onClose={closePad}
                 onShowNotice={() => setShowsNotice(true)}
               />
             </View>
