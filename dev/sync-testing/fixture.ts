@@ -21,3 +21,28 @@ export async function createSyncFixture(
 
   return { server, serverAccount, addPhone, phone: await addPhone(phoneOptions) };
 }
+
+export async function createTwoPhones() {
+  const fixture = await createSyncFixture();
+  const phones = [fixture.phone, await fixture.addPhone()] as const;
+
+  /** The first phone reaches the server first. */
+  async function syncBoth() {
+    for (const phone of [...phones, phones[0]]) {
+      phone.services.network.setConnected(true);
+      await phone.syncNow();
+    }
+  }
+  const disconnectBoth = () =>
+    phones.forEach((phone) => phone.services.network.setConnected(false));
+  return { ...fixture, first: phones[0], second: phones[1], syncBoth, disconnectBoth };
+}
+
+/** Both phones have the same issued shipment, and are offline. */
+export async function createSharedShipment() {
+  const fixture = await createTwoPhones();
+  const { id } = await fixture.first.issueShipment();
+  await fixture.syncBoth();
+  fixture.disconnectBoth();
+  return { ...fixture, id };
+}

@@ -1,12 +1,16 @@
+import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
+import remove from 'lodash/remove';
+import { getCurrentPlates } from '@/domain/lifecycle';
+import { isIssuedShipment } from '@/domain/merge';
 import type { EventInput, IssuedShipment, ShipmentStatus } from '@/domain/types';
 import { enrollDevice } from '@/sync/enrollment';
 import { applyFault } from '../faults';
 import { createMemoryServer, type ServerAccount } from '../memory-server';
 import { createMemoryCrypto } from '../memory-services/crypto';
 import { SAMPLE_NOW } from '../sample-time';
-import { createTestPhone } from './phone';
-import { createDelivery, createTestDraft, createTestId, createVehicleChange } from './records';
+import { createTestPhone, type TestPhone } from './phone';
+import { createDelivery, createTestDraft, createTestId } from './records';
 import type { Command, CommandType, Scenario } from './scenario';
 
 /** One round meets a 401, one uploads, and two more carry a conflict's outcome to both phones. */
@@ -26,7 +30,21 @@ export async function runSimulation(scenario: Scenario, options: SimulationOptio
   options.modifyServer?.(serverAccount);
   /** What the phones confirmed to their users. */
   const confirmedIssues = new Map<string, IssuedShipment>();
-  const confirmedEvents: { shipmentId: string; input: EventInput }[] = [];
+  const confirmedEvents: { shipmentId: string; input: Partial<EventInput> }[] = [];
+  /** The `observations` that each Issue submitted, and those of the document that it returned. */
+  const issueOutcomes: { expected: string; actual?: string }[] = [];
+  const signedDeliveries: { phone: TestPhone; shipmentId: string; signerName: string }[] = [];
+  /** The numbers of replacements that the server lacked when their original was cancelled. */
+  const missingReplacements: string[] = [];
+  const { writeIssuedShipment } = serverAccount;
+  serverAccount.writeIssuedShipment = (upload) => {
+    writeIssuedShipment(upload);
+    const event = upload.events.at(-1);
+    const number = event?.type === 'cancelled' && event.replacedByNumber;
+    if (number && !serverAccount.listIssuedShipments().some((other) => other.number === number)) {
+      missingReplacements.push(number);
+    }
+  };
   const lateRequests: Request[] = [];
   let hasFaults = false;
   let requestCount = 0;
@@ -94,26 +112,73 @@ export async function runSimulation(scenario: Scenario, options: SimulationOptio
       return summaries.at(-1 - (choice % Math.min(summaries.length, 2)))?.id;
     }
 
-    async function issueShipment(correctsShipmentId?: string) {
-      const draftId = chooseId('draft') ?? services.crypto.createUuid();
-      const shipment = await phone.issueShipment({ draftId, correctsShipmentId });
-      if (!confirmedIssues.has(shipment.id)) confirmedIssues.set(shipment.id, shipment);
+    async function issueShipment(
+      draftId = services.crypto.createUuid(),
+      correctsShipmentId?: string,
+    ) {
+      const shipment = await phone.issueShipment({
+        draftId,
+        correctsShipmentId,
+        observations: label,
+      });
+      issueOutcomes.push({ expected: label, actual: shipment.observations });
+      confirmedIssues.set(shipment.id, shipment);
     }
 
-    async function appendEvent(input: EventInput) {
-      const shipmentId = chooseId('issued');
+    async function appendEvent(input: EventInput, shipmentId = chooseId('issued')) {
       if (!shipmentId) return;
       await account.appendEvent(shipmentId, input);
       confirmedEvents.push({ shipmentId, input });
+      // A delivery replaces the form that the same phone had stored for that shipment.
+      if (input.type === 'delivered')
+        remove(
+          signedDeliveries,
+          (other) => other.phone === phone && other.shipmentId === shipmentId,
+        );
+    }
+
+    async function signDelivery() {
+      const shipmentId = chooseId('issued');
+      if (!shipmentId || (await account.loadSignedDelivery(shipmentId))) return;
+      const { deliveredAt, signature, hasReservations } = createDelivery(label);
+      await account.saveSignedDelivery(shipmentId, {
+        deliveredAt,
+        signature,
+        hasReservations,
+        note: '',
+      });
+      signedDeliveries.push({ phone, shipmentId, signerName: label });
+    }
+
+    /** The new plate is unique, so a plate that comes back into force is an undone change. */
+    async function changePlate(field: 'vehiclePlate' | 'trailerPlate') {
+      const shipmentId = chooseId('issued');
+      const shipment = shipmentId ? await account.loadShipment(shipmentId) : undefined;
+      if (!isIssuedShipment(shipment)) return;
+      const input = { type: 'vehicleChanged', [field]: label, reason: label } as const;
+      const plates = { ...getCurrentPlates(shipment), [field]: label };
+      // A download between the read and the write would make the other plate stale.
+      await account.stopSync();
+      try {
+        if (!isEqual(await account.loadShipment(shipment.id), shipment)) return;
+        await account.appendEvent(shipment.id, { ...plates, ...input });
+        confirmedEvents.push({ shipmentId: shipment.id, input });
+      } finally {
+        account.startSync();
+      }
     }
 
     const operations: Record<CommandType, () => unknown> = {
       editDraft: () => account.saveDraft(createTestDraft(recordId, { observations: label })),
       deleteDraft: () => account.deleteDraft(recordId),
-      issue: () => issueShipment(),
-      correct: () => issueShipment(chooseId('issued')),
+      issue: () => issueShipment(chooseId('draft')),
+      issueOpenDraft: () => issueShipment(recordId),
+      correct: () => issueShipment(chooseId('draft'), chooseId('issued')),
       deliver: () => appendEvent(createDelivery(label)),
-      changeVehicle: () => appendEvent(createVehicleChange(undefined, label)),
+      deliverAfterClosing: () => appendEvent(createDelivery(label), chooseId('cancelled')),
+      signDelivery,
+      changeVehicle: () => changePlate('vehiclePlate'),
+      changeTrailer: () => changePlate('trailerPlate'),
       cancel: () => appendEvent({ type: 'cancelled' }),
       editFleet: () => account.saveFleetRecord({ kind: 'vehicle', id: recordId, plate: label }),
       deleteFleetRecord: () => account.deleteFleetRecord(recordId),
@@ -153,7 +218,15 @@ export async function runSimulation(scenario: Scenario, options: SimulationOptio
 
   const phones = devices.map(({ phone }) => phone);
   for (const phone of phones) await phone.account.stopSync();
-  return { serverAccount, phones, confirmedIssues, confirmedEvents };
+  return {
+    serverAccount,
+    phones,
+    confirmedIssues,
+    confirmedEvents,
+    issueOutcomes,
+    signedDeliveries,
+    missingReplacements,
+  };
 }
 
 export type SimulationResult = Awaited<ReturnType<typeof runSimulation>>;

@@ -1,5 +1,8 @@
 import mapValues from 'lodash/mapValues';
+import { findInvariantViolation } from '@/domain/invariants';
 import { createTypeGuard, createViolationFinder } from '@/domain/json-schema';
+import { MAX_RECORD_BYTES } from '@/domain/limits';
+import type { IssuedShipment } from '@/domain/types';
 import serverSchemas from './json-schemas.generated.json';
 import type { components, paths } from './schema.generated';
 
@@ -22,8 +25,7 @@ export type Change = ApiSchemas['ChangePage']['changes'][number];
 
 type SchemaName = keyof ApiSchemas & keyof typeof serverSchemas;
 
-export const MAX_RECORD_BYTES = 1_000_000;
-export const MAX_PDF_BYTES = 5_000_000;
+export { MAX_PDF_BYTES } from '@/domain/limits';
 
 /** The server would refuse the record or its PDF, so it was not stored. */
 export class InvalidRecordError extends Error {
@@ -73,5 +75,13 @@ export function toUploadableRecord<Value>(name: keyof components['schemas'], rec
   const copy: Value = JSON.parse(json);
   const violation = violationFinders[name](copy);
   if (violation) throw new InvalidRecordError('record_invalid', `${name} at ${violation}`);
+  return copy;
+}
+
+/** Like `toUploadableRecord`, and also checks the rules that the schema cannot express. */
+export function toUploadableShipment(shipment: IssuedShipment): IssuedShipment {
+  const copy = toUploadableRecord('IssuedShipment', shipment);
+  const violation = findInvariantViolation(copy);
+  if (violation) throw new InvalidRecordError('record_invalid', `IssuedShipment at ${violation}`);
   return copy;
 }

@@ -1,7 +1,7 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
-import { getStatus } from './lifecycle';
+import { getCurrentPlates, getStatus } from './lifecycle';
 import type { IssuedShipment, ShipmentEvent } from './types';
 
 /** What remains of a deleted draft or fleet record. */
@@ -29,25 +29,64 @@ export type ShipmentMerge = {
   shipment: IssuedShipment;
   /** Local events to append to `shipment` again, with new PDFs. */
   eventsToReapply: ShipmentEvent[];
-  /** A local event lost, and the shipment did not end the way that the user asked. */
+  /** The shipment did not end as the user asked, or both phones changed one plate differently. */
   hasNewConflict: boolean;
 };
+
+const PLATE_FIELDS = ['vehiclePlate', 'trailerPlate'] as const;
+
+/**
+ * Adapts `events` of `local` to follow those of `remote`. A change of vehicle holds both plates, so
+ * it keeps only those that it changed, and is rejected if `remote` has them already.
+ */
+function rebaseEvents(
+  events: readonly ShipmentEvent[],
+  local: IssuedShipment,
+  remote: IssuedShipment,
+): ShipmentMerge {
+  const eventsToReapply: ShipmentEvent[] = [];
+  const rejectedEvents = [...remote.rejectedEvents];
+  let currentPlates = getCurrentPlates(remote);
+  let hasNewConflict = false;
+
+  for (const event of events) {
+    if (event.type !== 'vehicleChanged') {
+      eventsToReapply.push(event);
+      continue;
+    }
+    const earlierEvents = local.events.slice(0, local.events.indexOf(event));
+    const basePlates = getCurrentPlates({ ...local, events: earlierEvents });
+    const changedFields = PLATE_FIELDS.filter(
+      (field) => event[field] !== basePlates[field] && event[field] !== currentPlates[field],
+    );
+    if (changedFields.length === 0) {
+      rejectedEvents.push(event);
+      continue;
+    }
+    hasNewConflict ||= changedFields.some((field) => currentPlates[field] !== basePlates[field]);
+    currentPlates = {
+      vehiclePlate: (changedFields.includes('vehiclePlate') ? event : currentPlates).vehiclePlate,
+      trailerPlate: (changedFields.includes('trailerPlate') ? event : currentPlates).trailerPlate,
+    };
+    eventsToReapply.push({ ...event, ...currentPlates });
+  }
+  return { shipment: { ...remote, rejectedEvents }, eventsToReapply, hasNewConflict };
+}
 
 /** Combines two copies of an issued shipment. Every event of either is in the result. */
 export function mergeIssuedShipments(local: IssuedShipment, remote: IssuedShipment): ShipmentMerge {
   const rejectedEvents = unionBy(remote.rejectedEvents, local.rejectedEvents, 'id');
   const localOnlyEvents = differenceBy(local.events, remote.events, rejectedEvents, 'id');
-  const merge = { eventsToReapply: [], hasNewConflict: false };
 
   const isRemotePrefix = isEqual(remote.events, local.events.slice(0, remote.events.length));
   if (isRemotePrefix && localOnlyEvents.length > 0) {
-    return { ...merge, shipment: { ...local, rejectedEvents } };
+    return { shipment: { ...local, rejectedEvents }, eventsToReapply: [], hasNewConflict: false };
   }
   if (getStatus(remote.events) === 'issued') {
-    return { ...merge, shipment: { ...remote, rejectedEvents }, eventsToReapply: localOnlyEvents };
+    return rebaseEvents(localOnlyEvents, local, { ...remote, rejectedEvents });
   }
   return {
-    ...merge,
+    eventsToReapply: [],
     shipment: { ...remote, rejectedEvents: [...rejectedEvents, ...localOnlyEvents] },
     hasNewConflict: localOnlyEvents.some(
       (event) => event.type !== 'cancelled' || remote.status !== 'cancelled',

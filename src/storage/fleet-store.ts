@@ -37,6 +37,7 @@ export async function openFleetStore(storage: AccountStorage) {
     isUnreadable: storage.isUnreadable(FLEET_NAME),
     unreadableCount: unreadableValues.length,
     getEntry: (id: string) => entries.get(id),
+    getEntries: () => [...entries.values()],
     getPendingEntries: () => [...entries.values()].filter((entry) => entry.isPending),
 
     getFleet(phoneDefaults: FleetDefaults): Fleet {

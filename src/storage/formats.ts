@@ -1,7 +1,11 @@
+import isBoolean from 'lodash/isBoolean';
+import isNumber from 'lodash/isNumber';
+import isString from 'lodash/isString';
 import { matchesSchema } from '@/api/schemas';
 import { createTypeGuard } from '@/domain/json-schema';
 import { isIssuedShipment, isTombstone, type Tombstone } from '@/domain/merge';
 import type { NumberBlock } from '@/domain/numbering';
+import type { DeliveryValues } from '@/domain/shipment-events';
 import type { ShipmentSummary } from '@/domain/summary';
 import type { FleetDefaults, FleetRecord, Plan, Shipment } from '@/domain/types';
 
@@ -16,6 +20,8 @@ export type ShipmentEntry = {
   hasConflict?: boolean;
   /** This phone has yet to cancel the shipment that `record` corrects. */
   isCorrectionPending?: boolean;
+  /** A delivery form that the recipient has signed and the user has not confirmed or discarded. */
+  signedDelivery?: Required<DeliveryValues>;
 };
 
 export type FleetEntry = { record: FleetRecord | Tombstone; isPending: boolean };
@@ -52,7 +58,15 @@ const createRecordSchema = () => createObjectSchema({ id: STRING, updatedAt: INS
 const hasShipmentEntryFields = createTypeGuard<ShipmentEntry>(() =>
   createObjectSchema(
     { record: createRecordSchema(), isPending: BOOLEAN, uploadedVersion: NUMBER },
-    { refusal: createObjectSchema({ code: STRING, message: STRING }) },
+    {
+      refusal: createObjectSchema({ code: STRING, message: STRING }),
+      signedDelivery: createObjectSchema({
+        deliveredAt: INSTANT,
+        hasReservations: BOOLEAN,
+        note: STRING,
+        signature: createObjectSchema({ signerName: STRING, svgPath: STRING, signedAt: INSTANT }),
+      }),
+    },
   ),
 );
 
@@ -72,25 +86,32 @@ export function isFleetEntry(value: unknown): value is FleetEntry {
   return isTombstone(value.record) || matchesSchema('FleetRecord', value.record);
 }
 
-export const isSummary = createTypeGuard<ShipmentSummary>(() =>
-  createObjectSchema(
-    {
-      id: STRING,
-      status: { enum: ['draft', 'issued', 'delivered', 'cancelled'] },
-      listedAt: INSTANT,
-      updatedAt: STRING,
-      originTown: STRING,
-      destinationTown: STRING,
-      recipientName: STRING,
-      unNumbers: { type: 'array', items: STRING },
-      searchText: STRING,
-      syncState: { enum: ['local', 'synced', 'failed'] },
-      uploadedVersion: NUMBER,
-      hasConflict: BOOLEAN,
-    },
-    { number: STRING, totalWeightKg: NUMBER, vehiclePlate: STRING },
-  ),
-);
+const isOptional = (isType: (value: unknown) => boolean) => (value: unknown) =>
+  value === undefined || isType(value);
+
+const SUMMARY_CHECKS = Object.entries({
+  id: isString,
+  status: (value: string) => ['draft', 'issued', 'delivered', 'cancelled'].includes(value),
+  listedAt: (value: unknown) => isString(value) && !Number.isNaN(Date.parse(value)),
+  updatedAt: isString,
+  originTown: isString,
+  destinationTown: isString,
+  recipientName: isString,
+  unNumbers: (value: unknown) => Array.isArray(value) && value.every(isString),
+  searchText: isString,
+  syncState: (value: string) => ['local', 'synced', 'failed'].includes(value),
+  uploadedVersion: isNumber,
+  hasConflict: isBoolean,
+  number: isOptional(isString),
+  totalWeightKg: isOptional(isNumber),
+  vehiclePlate: isOptional(isString),
+});
+
+/** Runs on the whole history at each launch, where the JSON Schema validator would delay frames. */
+export function isSummary(value: unknown): value is ShipmentSummary {
+  const fields = Object(value);
+  return SUMMARY_CHECKS.every(([name, isValid]) => isValid(fields[name]));
+}
 
 export const isAccountMetadata = createTypeGuard<AccountMetadata>(() =>
   createObjectSchema(

@@ -18,7 +18,9 @@ function isSummaryList(value: unknown): value is ShipmentSummary[] {
 }
 
 function hasPendingWork(entry: ShipmentEntry): boolean {
-  return entry.isPending || entry.isCorrectionPending === true;
+  return (
+    entry.isPending || entry.isCorrectionPending === true || entry.signedDelivery !== undefined
+  );
 }
 
 function toSummary(entry: ShipmentEntry): ShipmentSummary | undefined {

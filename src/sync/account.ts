@@ -1,9 +1,11 @@
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import { toUploadableRecord } from '@/api/schemas';
 import { getNextTimestamp, isIssuedShipment } from '@/domain/merge';
 import type { DraftShipment } from '@/domain/types';
 import { getIssuedShipment, getShipment, type FleetEntry } from '@/storage/formats';
 import { ensurePdf } from './download';
+import { resolveDraftId, resolveWritableDraftId } from './drafts';
 import { createSyncEngine } from './engine';
 import { openReplica, type ReplicaOptions } from './replica';
 import type { Account } from './types';
@@ -16,6 +18,8 @@ export type OpenAccount = Account & {
   startSync(): void;
   /** Stops the network activity and waits for the writes in progress. */
   stopSync(): Promise<void>;
+  /** Whether erasing the data could lose something that the server does not have. */
+  hasUnsentData(): Promise<boolean>;
   eraseData(): Promise<void>;
 };
 
@@ -25,6 +29,8 @@ export async function openAccount(options: AccountOptions): Promise<OpenAccount>
   const replica = await openReplica(options);
   const { shipments, fleet, runExclusive } = replica;
   const engine = createSyncEngine(replica, { services, getToken: () => token, onUnauthorized });
+  /** A wizard can still autosave while it unmounts, after its draft was issued. */
+  const submittedDraftIds = new Set<string>();
 
   function getEditTime(previous: { record: { updatedAt: string } } | undefined): string {
     return getNextTimestamp(services.clock.getNow(), previous?.record.updatedAt);
@@ -37,14 +43,15 @@ export async function openAccount(options: AccountOptions): Promise<OpenAccount>
   }
 
   /** Stores `draft`, or its tombstone if it is undefined. */
-  function writeDraft(id: string, draft: DraftShipment | undefined) {
+  function writeDraft(openedId: string, draft: DraftShipment | undefined) {
     return runExclusive(async () => {
-      if (shipments.getIssuedId(id)) return;
+      if (draft && submittedDraftIds.has(openedId)) return;
+      const id = (draft ? resolveWritableDraftId : resolveDraftId)(replica, openedId);
       const entry = await replica.loadEntry(id);
       if (getIssuedShipment(entry)) throw new Error(`The shipment with id ${id} is not a draft`);
       const updatedAt = getEditTime(entry);
       const record = draft
-        ? toUploadableRecord('DraftShipment', { ...draft, updatedAt })
+        ? toUploadableRecord('DraftShipment', { ...draft, id, updatedAt })
         : { id, updatedAt };
       const isUnchanged = entry ? isEqual({ ...entry.record, updatedAt }, record) : !draft;
       if (isUnchanged) return;
@@ -81,14 +88,32 @@ export async function openAccount(options: AccountOptions): Promise<OpenAccount>
     },
 
     async issueShipment(content) {
-      const result = await runExclusive(() => issueShipment(replica, content));
-      if (result.status === 'issued') engine.queueIssuedShipment(result.shipment.id);
+      const result = await runExclusive(async () => {
+        const issue = await issueShipment(replica, content);
+        if (issue.status === 'issued') submittedDraftIds.add(content.draftId);
+        return issue;
+      });
+      if (result.status !== 'issued') return result;
+      engine.queueIssuedShipment(result.shipment.id);
+      // An earlier issue of the same content makes this phone's copy of the draft redundant.
+      if (replica.draftCopyIds.has(content.draftId))
+        await writeDraft(content.draftId, undefined).catch(noop);
       return result;
     },
 
     async appendEvent(shipmentId, event) {
       await runExclusive(() => appendEvent(replica, shipmentId, event));
       engine.queueIssuedShipment(shipmentId);
+    },
+
+    loadSignedDelivery: (shipmentId) =>
+      runExclusive(() => shipments.getPendingEntry(shipmentId)?.signedDelivery),
+
+    saveSignedDelivery(shipmentId, signedDelivery) {
+      return runExclusive(async () => {
+        const entry = await replica.loadEntry(shipmentId);
+        if (entry) await shipments.saveEntry({ ...entry, signedDelivery });
+      });
     },
 
     getPdfPath: (shipmentId, pdfKey) => ensurePdf(replica, engine.createApi(), shipmentId, pdfKey),
@@ -110,6 +135,15 @@ export async function openAccount(options: AccountOptions): Promise<OpenAccount>
 
     savePhoneDefaults(phoneDefaults) {
       return runExclusive(() => replica.metadata.updateValues({ phoneDefaults }));
+    },
+
+    hasUnsentData() {
+      return runExclusive(() => {
+        const { pendingUploadCount, unreadableRecordCount } = replica.createState();
+        return (
+          pendingUploadCount + unreadableRecordCount + shipments.getPendingEntries().length > 0
+        );
+      });
     },
 
     async stopSync() {

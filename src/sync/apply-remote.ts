@@ -8,6 +8,7 @@ import {
 } from '@/domain/merge';
 import type { IssuedShipment } from '@/domain/types';
 import { getIssuedShipment, type FleetEntry, type ShipmentEntry } from '@/storage/formats';
+import { preserveLaterEdit } from './drafts';
 import type { Replica } from './replica';
 import { printVersions } from './versions';
 
@@ -30,6 +31,7 @@ export function createSyncedEntry(record: RemoteRecord, previous?: ShipmentEntry
     uploadedVersion: isIssuedShipment(record) ? record.events.length : 0,
     hasConflict: previous?.hasConflict,
     isCorrectionPending: previous?.isCorrectionPending,
+    signedDelivery: previous?.signedDelivery,
   };
 }
 
@@ -44,19 +46,22 @@ export async function applyIssuedShipment(
 ) {
   const entry = await replica.loadEntry(remote.id);
   const local = getIssuedShipment(entry);
-  if (!entry?.isPending || !local) {
-    if (!isEqual(local, remote))
-      await replica.shipments.saveEntry(createSyncedEntry(remote, entry));
-    return;
+  if (!entry || !local) {
+    await preserveLaterEdit(replica, { id: remote.draftId, updatedAt: remote.issuedAt });
+    return replica.shipments.saveEntry(createSyncedEntry(remote));
   }
+  if (!entry.isPending && isEqual(local, remote)) return;
 
+  // A synced copy is merged too, since a server restored from a backup can lack its events.
   const { shipment, eventsToReapply, hasNewConflict } = mergeIssuedShipments(local, remote);
-  if (eventsToReapply.length > 0 && !canPrint) return;
+  if (eventsToReapply.length > 0 && !canPrint) {
+    return replica.shipments.saveEntry({ ...entry, isPending: true });
+  }
   const record = await printVersions(replica, shipment, eventsToReapply);
   const hasConflict = entry.hasConflict || hasNewConflict;
   await replica.shipments.saveEntry(
     hasEventsToUpload(record, remote)
-      ? { ...entry, record, hasConflict, uploadedVersion: remote.events.length }
+      ? { ...entry, record, hasConflict, isPending: true, uploadedVersion: remote.events.length }
       : createSyncedEntry(remote, entry),
   );
 }

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import isMatch from 'lodash/isMatch';
 import omit from 'lodash/omit';
 import { isTombstone } from '@/domain/merge';
+import type { IssuedShipment } from '@/domain/types';
 import { scenarioArbitrary } from '@dev/sync-testing/scenario';
 import {
   runSimulation,
@@ -47,6 +48,32 @@ function checkEvents({ serverAccount, confirmedEvents }: SimulationResult) {
   }
 }
 
+/** Each simulated change sets one plate to its reason, and must leave the other as it was. */
+function checkPlates({ serverAccount }: SimulationResult) {
+  for (const shipment of serverAccount.listIssuedShipments()) {
+    let previous: Pick<IssuedShipment, 'vehiclePlate' | 'trailerPlate'> = shipment;
+    for (const event of shipment.events.filter((other) => other.type === 'vehicleChanged')) {
+      expect([
+        [event.reason, previous.trailerPlate],
+        [previous.vehiclePlate, event.reason],
+      ]).toContainEqual([event.vehiclePlate, event.trailerPlate]);
+      previous = event;
+    }
+  }
+}
+
+/** A signed form is still on its phone while the shipment is open, and on the server afterwards. */
+async function checkSignedDeliveries({ serverAccount, signedDeliveries }: SimulationResult) {
+  for (const { phone, shipmentId, signerName } of signedDeliveries) {
+    const shipment = serverAccount.listIssuedShipments().find(({ id }) => id === shipmentId);
+    const deliveries =
+      shipment?.status === 'issued'
+        ? [await phone.account.loadSignedDelivery(shipmentId)]
+        : shipment?.rejectedEvents.filter((event) => event.type === 'delivered');
+    expect(deliveries?.map((delivery) => delivery?.signature.signerName)).toContain(signerName);
+  }
+}
+
 async function checkAgreement({ serverAccount, phones }: SimulationResult) {
   const shipments = [...serverAccount.shipments.values()].filter((record) => !isTombstone(record));
   const vehicles = [...serverAccount.fleet.values()].filter((record) => !isTombstone(record));
@@ -75,6 +102,10 @@ async function checkSeeds(seedCount: number, modifyServer?: SimulationOptions['m
     const result = await runSimulation(scenario, options);
     checkDocuments(result);
     checkEvents(result);
+    checkPlates(result);
+    for (const { actual, expected } of result.issueOutcomes) expect(actual).toBe(expected);
+    expect(result.missingReplacements).toEqual([]);
+    await checkSignedDeliveries(result);
     await checkAgreement(result);
   });
   for (let seed = FIRST_SEED; seed < FIRST_SEED + seedCount; seed += 1) {

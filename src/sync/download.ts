@@ -4,6 +4,7 @@ import { getMissingBlocks } from '@/domain/numbering';
 import { getIssuedShipment, type FleetEntry } from '@/storage/formats';
 import { applyShipmentChange, isSupersededBy } from './apply-remote';
 import { getToday, type Replica } from './replica';
+import { applyFreeUsed } from './server-restore';
 
 async function applyChanges(replica: Replica, changes: readonly Change[]) {
   const fleetEntries: FleetEntry[] = [];
@@ -31,7 +32,8 @@ export async function downloadChangePage(replica: Replica, api: SyncApi) {
   await replica.runExclusive(async () => {
     await applyChanges(replica, changes);
     const isRestored = metadata.getValues().isRestored || !hasMore;
-    await metadata.updateValues({ cursor, freeUsed, isRestored });
+    await metadata.updateValues({ cursor, isRestored });
+    await applyFreeUsed(replica, freeUsed);
   });
   return { hasMore };
 }

@@ -12,8 +12,13 @@ import {
 } from './download';
 import type { Replica } from './replica';
 import { createScheduler, type Task } from './scheduler';
-import { markUploadFailed, uploadFleetRecord, uploadShipment } from './upload';
-import { completeCorrection } from './versions';
+import {
+  isAwaitingReplacement,
+  markUploadFailed,
+  uploadFleetRecord,
+  uploadShipment,
+} from './upload';
+import { completeCorrection, rejectSignedDelivery } from './versions';
 
 const RETRY_DELAYS_MS = [2_000, 10_000, 60_000];
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -99,8 +104,17 @@ export function createSyncEngine(replica: Replica, apiOptions: ApiClientOptions)
             replica.runExclusive(() => completeCorrection(replica, id)),
           ),
         ),
+      ...entries
+        .filter((entry) => entry.signedDelivery && getIssuedShipment(entry)?.status !== 'issued')
+        .map(({ record: { id } }) =>
+          createTask(`delivery/${id}`, () =>
+            replica.runExclusive(() => rejectSignedDelivery(replica, id)),
+          ),
+        ),
       // A first version goes first, since its QR code leads nowhere until then.
-      ...sortBy(issuedEntries, 'uploadedVersion').map(createShipmentTask),
+      ...sortBy(issuedEntries, 'uploadedVersion')
+        .filter((entry) => !isAwaitingReplacement(entry, issuedEntries))
+        .map(createShipmentTask),
       ...replica.fleet
         .getPendingEntries()
         .map((entry) =>

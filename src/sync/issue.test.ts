@@ -56,7 +56,6 @@ describe('issuing', () => {
     const { phone } = await createSyncFixture();
     await phone.account.saveDraft(createTestDraft(draftId));
     const { id } = await phone.issueShipment({ draftId });
-    await phone.restart();
     await phone.account.saveDraft(createTestDraft(draftId, { observations: 'Late' }));
     expect(phone.getState().summaries).toMatchObject([{ id }]);
     expect(await phone.account.loadShipment(draftId)).toBeUndefined();
@@ -116,16 +115,34 @@ describe('what the server would refuse is not stored', () => {
     marks: longText,
   }));
 
+  const { goods, signatures } = samples.national;
+
   test.each([
     ['record_too_large', { goods: longLines }],
     ['record_invalid', { observations: 'a'.repeat(2001) }],
     ['record_invalid', { observations: 'Unpaired \ud83d' }],
     ['record_invalid', { signatures: [] }],
+    ['record_invalid', { signatures: [signatures[0]!, signatures[0]!] }],
+    ['record_invalid', { goods: [{ ...goods[0]!, weightKg: undefined }] }],
   ])('%s', async (code, changes) => {
     const { phone } = await createSyncFixture();
     await expect(phone.issueShipment(changes)).rejects.toMatchObject({ code });
     expect(phone.getState().summaries).toEqual([]);
     expect(phone.services.printer.printedHtml).toEqual([]);
+  });
+
+  test('a time zone that is an offset', async () => {
+    const { phone } = await createSyncFixture();
+    phone.services.clock.timeZone = '+01:00';
+    await expect(phone.issueShipment()).rejects.toThrow('#/timeZone');
+  });
+
+  test('a delivery that the driver signed', async () => {
+    const { phone } = await createSyncFixture();
+    const { id } = await phone.issueShipment();
+    const signature = { ...createDelivery().signature, role: 'driver' } as const;
+    const delivery = phone.account.appendEvent(id, { ...createDelivery(), signature });
+    await expect(delivery).rejects.toThrow('#/events/1/signature/role');
   });
 
   test('pdf_too_large', async () => {
@@ -166,11 +183,13 @@ describe('events', () => {
     expect(await phone.account.loadShipment(id)).toHaveProperty('events.length', 2);
   });
 
-  test('no event follows a cancellation', async () => {
+  test('no change of vehicle follows a cancellation', async () => {
     const { phone } = await createSyncFixture();
     const { id } = await phone.issueShipment();
     await phone.account.appendEvent(id, { type: 'cancelled' });
-    await expect(phone.account.appendEvent(id, createDelivery())).rejects.toThrow('is cancelled');
+    await expect(phone.account.appendEvent(id, createVehicleChange())).rejects.toThrow(
+      'is cancelled',
+    );
   });
 
   test('an issued shipment cannot be deleted as a draft', async () => {

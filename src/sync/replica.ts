@@ -107,6 +107,8 @@ export async function openReplica({ services, accountId, renderDocuments }: Repl
     fleet,
     shipments,
     pdfs: createPdfStore(services, storage),
+    /** The id of each draft's copy, by the draft's id. Only an open wizard needs it. */
+    draftCopyIds: new Map<string, string>(),
 
     /** Runs `operation` alone, on the whole history, and then publishes the state. */
     runExclusive<Result>(operation: () => Promise<Result> | Result): Promise<Result> {

@@ -1,6 +1,10 @@
 import { samples } from '@dev/samples';
 import { createIssuedShipments } from '@dev/seed/transform-samples';
-import { createSyncFixture } from '@dev/sync-testing/fixture';
+import {
+  createSharedShipment,
+  createSyncFixture,
+  createTwoPhones,
+} from '@dev/sync-testing/fixture';
 import type { TestPhone } from '@dev/sync-testing/phone';
 import {
   createDelivery,
@@ -14,31 +18,6 @@ installFakeTimers();
 
 const draftId = createTestId(1);
 const vehicle = { kind: 'vehicle', id: createTestId(2), plate: '4821 LKM' } as const;
-
-async function createTwoPhones() {
-  const fixture = await createSyncFixture();
-  const phones = [fixture.phone, await fixture.addPhone()] as const;
-
-  /** The first phone reaches the server first. */
-  async function syncBoth() {
-    for (const phone of [...phones, phones[0]]) {
-      phone.services.network.setConnected(true);
-      await phone.syncNow();
-    }
-  }
-  const disconnectBoth = () =>
-    phones.forEach((phone) => phone.services.network.setConnected(false));
-  return { ...fixture, first: phones[0], second: phones[1], syncBoth, disconnectBoth };
-}
-
-/** Both phones have the same issued shipment, and are offline. */
-async function createSharedShipment() {
-  const fixture = await createTwoPhones();
-  const { id } = await fixture.first.issueShipment();
-  await fixture.syncBoth();
-  fixture.disconnectBoth();
-  return { ...fixture, id };
-}
 
 function saveDraft(phone: TestPhone, observations: string) {
   return phone.account.saveDraft(createTestDraft(draftId, { observations }));
@@ -144,14 +123,14 @@ describe('drafts and the fleet', () => {
     expect(first.getState().summaries).toEqual([]);
   });
 
-  test('a later edit does not bring back a draft that the other phone issued', async () => {
+  test('an earlier edit does not bring back a draft that the other phone issued', async () => {
     const { first, second, syncBoth, disconnectBoth } = await createTwoPhones();
     await saveDraft(first, 'Original');
     await syncBoth();
     disconnectBoth();
-    const { id } = await first.issueShipment({ draftId });
+    await saveDraft(second, 'Earlier');
     await jest.advanceTimersByTimeAsync(1000);
-    await saveDraft(second, 'Later');
+    const { id } = await first.issueShipment({ draftId });
     await syncBoth();
     expect(second.getState()).toMatchObject({ summaries: [{ id }], pendingUploadCount: 0 });
   });

@@ -10,6 +10,7 @@ import type {
   Shipment,
   ShipmentContent,
 } from '@/domain/types';
+import type { DeliveryValues } from '@/domain/shipment-events';
 import type { ShipmentSummary } from '@/domain/summary';
 
 export type AccountState = {
@@ -47,13 +48,22 @@ export type Account = {
   loadShipment(id: string): Promise<Shipment | undefined>;
   /** Returns the newest issued shipments, newest first. */
   loadRecentShipments(limit: number): Promise<IssuedShipment[]>;
-  /** Sets `updatedAt`. A draft that was already issued is not saved again. */
+  /** Sets `updatedAt`. An edit of a draft that another phone issued is saved as a new draft. */
   saveDraft(draft: DraftShipment): Promise<void>;
   deleteDraft(id: string): Promise<void>;
-  /** Idempotent per `content.draftId`. Cancels `content.correctsShipmentId` afterwards. */
+  /** Idempotent for equal `content`. Cancels `content.correctsShipmentId` afterwards. */
   issueShipment(content: ShipmentContent): Promise<IssueResult>;
-  /** Adds a version with both PDFs. Rejects unless the shipment's status is `issued`. */
+  /**
+   * Adds a version with both PDFs. Once the shipment is delivered or cancelled, a delivery goes to
+   * `rejectedEvents` and any other event rejects.
+   */
   appendEvent(shipmentId: string, event: EventInput): Promise<void>;
+  loadSignedDelivery(shipmentId: string): Promise<Required<DeliveryValues> | undefined>;
+  /** Keeps a signed form until a delivery is appended. Undefined discards it. */
+  saveSignedDelivery(
+    shipmentId: string,
+    values: Required<DeliveryValues> | undefined,
+  ): Promise<void>;
   /** Returns the PDF's relative path, downloading the file if this phone lacks it. */
   getPdfPath(shipmentId: string, pdfKey: string): Promise<string>;
   dismissConflict(shipmentId: string): Promise<void>;

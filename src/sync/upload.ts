@@ -1,11 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import { ServerUnreachableError } from '@/api/client';
 import { ApiError, type SyncApi, type UploadResult } from '@/api/sync-api';
-import { isIssuedShipment } from '@/domain/merge';
+import { isIssuedShipment, isTombstone } from '@/domain/merge';
 import type { IssuedShipment, Shipment, ShipmentEvent } from '@/domain/types';
 import { getIssuedShipment, type FleetEntry, type ShipmentEntry } from '@/storage/formats';
 import { applyIssuedShipment, createSyncedEntry } from './apply-remote';
+import { preserveLaterEdit } from './drafts';
 import type { Replica } from './replica';
+import { applyFreeUsed } from './server-restore';
 import { printVersions } from './versions';
 
 /** Returns the first event with a PDF that this phone cannot read, after uploading the others. */
@@ -82,14 +84,28 @@ async function applyUploadResult(
 
   if (!isIssuedShipment(entry.record)) {
     // A draft that was edited during the request stays pending.
-    if (entry.record === sentRecord) await shipments.saveEntry(createSyncedEntry(remote));
-    return;
+    if (entry.record !== sentRecord) return;
+    // Only the tombstone of an issued draft wins against a later edit.
+    if (isTombstone(remote)) await preserveLaterEdit(replica, remote);
+    return shipments.saveEntry(createSyncedEntry(remote));
   }
   if (isIssuedShipment(remote)) await applyIssuedShipment(replica, remote, { canPrint: true });
   const mergedEntry = shipments.getPendingEntry(sentRecord.id);
   if (mergedEntry?.isPending && isEqual(mergedEntry.record, sentRecord)) {
     throw new ApiError(409, 'conflict', 'The server holds a different record with this id');
   }
+}
+
+/** A correction is published before the cancellation of its original, so that one link is valid. */
+export function isAwaitingReplacement(entry: ShipmentEntry, uploads: readonly ShipmentEntry[]) {
+  const event = getIssuedShipment(entry)?.events.at(-1);
+  const number = event?.type === 'cancelled' ? event.replacedByNumber : undefined;
+  return (
+    number !== undefined &&
+    uploads.some(
+      (other) => other.uploadedVersion === 0 && getIssuedShipment(other)?.number === number,
+    )
+  );
 }
 
 /** Uploads the PDFs and then the record. The entry stays pending if there is more to send. */
@@ -99,7 +115,7 @@ export async function uploadShipment(replica: Replica, api: SyncApi, entry: Ship
   await replica.runExclusive(async () => {
     await applyUploadResult(replica, entry.record, result);
     if (result.status === 'stored' && result.freeUsed !== undefined) {
-      await replica.metadata.updateValues({ freeUsed: result.freeUsed });
+      await applyFreeUsed(replica, result.freeUsed);
     }
   });
 }

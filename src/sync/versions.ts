@@ -1,16 +1,16 @@
 import isEqual from 'lodash/isEqual';
-import isUndefined from 'lodash/isUndefined';
 import noop from 'lodash/noop';
 import omit from 'lodash/omit';
-import omitBy from 'lodash/omitBy';
-import { toUploadableRecord } from '@/api/schemas';
+import { toUploadableShipment } from '@/api/schemas';
 import { getStatus } from '@/domain/lifecycle';
 import { getNextTimestamp } from '@/domain/merge';
 import { getNextNumber } from '@/domain/numbering';
 import { canIssueShipment } from '@/domain/quota';
+import { createDeliveryEvent } from '@/domain/shipment-events';
 import { getCalendarDate } from '@/domain/time';
 import type { EventInput, IssuedShipment, ShipmentContent, UnprintedEvent } from '@/domain/types';
 import { getIssuedShipment } from '@/storage/formats';
+import { resolveDraftId, resolveWritableDraftId } from './drafts';
 import type { Replica } from './replica';
 import type { IssueResult } from './types';
 
@@ -19,6 +19,28 @@ import type { IssueResult } from './types';
 const VERIFY_TOKEN_BYTES = 16;
 const UNPRINTED_KEYS = { controlPdfKey: '0'.repeat(64), waybillPdfKey: '0'.repeat(64) };
 const GENERATED_EVENT_FIELDS = ['id', 'occurredAt', 'controlPdfKey', 'waybillPdfKey'];
+
+const GENERATED_SHIPMENT_FIELDS = [
+  'id',
+  'draftId',
+  'status',
+  'updatedAt',
+  'number',
+  'verifyToken',
+  'publicUrl',
+  'timeZone',
+  'issuedAt',
+  'events',
+  'rejectedEvents',
+];
+
+/** Compares as stored, where an undefined property is absent. */
+function hasSameInput(stored: object | undefined, input: object, generatedFields: string[]) {
+  return isEqual(
+    omit(stored, generatedFields),
+    omit(JSON.parse(JSON.stringify(input)), generatedFields),
+  );
+}
 
 function encodeBase64Url(bytes: Uint8Array): string {
   return btoa(String.fromCharCode(...bytes))
@@ -36,7 +58,7 @@ export async function printVersion(
   const { services, pdfs } = replica;
   const events = [...shipment.events, { ...event, ...UNPRINTED_KEYS }];
   // Validating first spares printing a record that cannot be stored.
-  const version = toUploadableRecord('IssuedShipment', {
+  const version = toUploadableShipment({
     ...shipment,
     status: getStatus(events),
     updatedAt: getNextTimestamp(services.clock.getNow(), shipment.updatedAt),
@@ -65,13 +87,21 @@ export async function printVersions(
   return version;
 }
 
+async function findEarlierIssue(replica: Replica, content: ShipmentContent) {
+  const draftIds = [content.draftId, resolveDraftId(replica, content.draftId)];
+  for (const { id, draftId } of replica.shipments.getSummaries()) {
+    if (!draftId || !draftIds.includes(draftId)) continue;
+    const shipment = getIssuedShipment(await replica.loadEntry(id));
+    if (hasSameInput(shipment, content, GENERATED_SHIPMENT_FIELDS)) return shipment;
+  }
+}
+
 export async function issueShipment(
   replica: Replica,
   content: ShipmentContent,
 ): Promise<IssueResult> {
   const { services, shipments, metadata } = replica;
-  const issuedId = shipments.getIssuedId(content.draftId);
-  const earlierIssue = issuedId && getIssuedShipment(await replica.loadEntry(issuedId));
+  const earlierIssue = await findEarlierIssue(replica, content);
   if (earlierIssue) return { status: 'issued', shipment: earlierIssue };
   if (!canIssueShipment(replica.createState())) return { status: 'quotaExceeded' };
 
@@ -81,6 +111,7 @@ export async function issueShipment(
   const unprintedShipment: IssuedShipment = {
     ...content,
     id,
+    draftId: resolveWritableDraftId(replica, content.draftId),
     status: 'issued',
     number: getNextNumber(replica.getNumberingState(), getCalendarDate(issuedAt, timeZone)),
     verifyToken: encodeBase64Url(services.crypto.getRandomBytes(VERIFY_TOKEN_BYTES)),
@@ -119,19 +150,41 @@ export async function appendEvent(replica: Replica, shipmentId: string, input: E
   const entry = await replica.loadEntry(shipmentId);
   const shipment = getIssuedShipment(entry);
   if (!entry || !shipment) throw new Error(`No issued shipment has shipmentId ${shipmentId}`);
-  if (shipment.status !== 'issued') {
+  const isOpen = shipment.status === 'issued';
+  const isDelivery = input.type === 'delivered';
+  if (!isOpen && !isDelivery) {
     throw new Error(`Cannot append a ${input.type} event: the status is ${shipment.status}`);
   }
+  const updatedEntry = isDelivery ? { ...entry, signedDelivery: undefined } : entry;
   const lastEvent = shipment.events.at(-1);
-  const isDoubleTap = isEqual(omit(lastEvent, GENERATED_EVENT_FIELDS), omitBy(input, isUndefined));
-  if (isDoubleTap) return;
+  const isRepeated = [lastEvent, ...(isDelivery ? shipment.rejectedEvents : [])].some((other) =>
+    hasSameInput(other, input, GENERATED_EVENT_FIELDS),
+  );
+  if (isRepeated) return replica.shipments.saveEntry(updatedEntry);
 
-  const record = await printVersion(replica, shipment, {
+  const event = {
     ...input,
     id: services.crypto.createUuid(),
     occurredAt: getNextTimestamp(services.clock.getNow(), lastEvent?.occurredAt),
+  };
+  if (isOpen) {
+    const record = await printVersion(replica, shipment, event);
+    return replica.shipments.saveEntry({ ...updatedEntry, record, isPending: true });
+  }
+  const rejectedEvents = [...shipment.rejectedEvents, { ...event, ...UNPRINTED_KEYS }];
+  const record = toUploadableShipment({ ...shipment, rejectedEvents });
+  await replica.shipments.saveEntry({
+    ...updatedEntry,
+    record,
+    isPending: true,
+    hasConflict: true,
   });
-  await replica.shipments.saveEntry({ ...entry, record, isPending: true });
+}
+
+/** A closed shipment offers no delivery form, so a signed one moves to its `rejectedEvents`. */
+export async function rejectSignedDelivery(replica: Replica, shipmentId: string) {
+  const values = replica.shipments.getPendingEntry(shipmentId)?.signedDelivery;
+  if (values) await appendEvent(replica, shipmentId, createDeliveryEvent(values));
 }
 
 /** Cancels the shipment that the shipment `shipmentId` corrects, if it is still on the road. */
