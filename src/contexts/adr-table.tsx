@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { hoursToMilliseconds } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ApiClient } from '@/api/client';
 import { getBundledTable, indexTable, type AdrTable, type AdrTableData } from '@/domain/adr/table';
 import type { Files } from '@/services';
@@ -9,7 +9,7 @@ import { useApi } from './session';
 /** A file, because the table has about 1 MB. The name holds the format's version. */
 const TABLE_PATH = 'adr/table-v1.json';
 const STORED_TABLE_KEY = ['adrTable', 'stored'];
-const REFRESH_INTERVAL_MS = hoursToMilliseconds(24);
+const REFRESH_INTERVAL_MS = millisecondsInDay;
 
 type StoredTable = { etag: string | null; table: AdrTable };
 
