@@ -1,10 +1,10 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { Root } from '@/Root';
 import { useControls } from '../controls';
 import { storeSession } from '../store-session';
 import { ControlPanel } from './ControlPanel';
 import { DialogHost } from './dialogs';
-import { PreviewRoot } from './PreviewRoot';
 import { createPreviewServices } from './services';
 
 async function startPreview() {
@@ -15,7 +15,7 @@ async function startPreview() {
 
   registerRootComponent(() => (
     <>
-      <PreviewRoot services={services} />
+      <Root services={services} />
       <DialogHost />
       {!testSetup && <ControlPanel />}
     </>

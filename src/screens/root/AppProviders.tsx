@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SettingsProvider } from '@/contexts/settings';
 import { fonts } from '@/theme';
 
@@ -20,9 +21,11 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const isReady = areFontsLoaded || fontError !== null;
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <SettingsProvider>{isReady && children}</SettingsProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <SettingsProvider>{isReady && children}</SettingsProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
