@@ -6,7 +6,11 @@ import { getDatabaseUrl, runStatement } from '@dev/stack/database';
 import { SERVER_DIRECTORY } from '@dev/stack/paths';
 
 const TEMPLATE_PREFIX = 'arriero_e2e_template_';
-const TEMPLATE_INPUT_PATTERNS = ['migrations/*.sql', 'src/postal/**/*.*'];
+const TEMPLATE_INPUT_PATTERNS = [
+  'migrations/*.sql',
+  'src/postal/**/*.*',
+  'src/shared-domain/text.ts',
+];
 
 function runAdminStatement(statement: string, values?: unknown[]) {
   return runStatement(getDatabaseUrl(), statement, values);

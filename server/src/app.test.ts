@@ -1,18 +1,12 @@
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createTestApp, createTestUser, type TestUser } from '../test/app.ts';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createTestUser } from '../test/app.ts';
 import { REFUSED_ADDRESS, startTestInbox } from '../test/inbox.ts';
+import { setUpApp } from '../test/suite.ts';
 import { buildApp, type AppOptions } from './app.ts';
 import { createPool, runInTransaction } from './database/pool.ts';
 
-let app: FastifyInstance;
-let user: TestUser;
-
-beforeAll(async () => {
-  app = await createTestApp();
-  user = await createTestUser(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const user = await createTestUser(app);
 
 async function buildInstance(options: Partial<AppOptions>) {
   const instance = await buildApp({ config: app.config, pool: app.pool, ...options });

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
-import { signInRoutes } from './auth/routes.ts';
+import { signInRoutes } from './auth/sign-in-routes.ts';
 import type { ReceiptValidators } from './billing/receipts.ts';
 import { createStoreValidators } from './billing/store-validators.ts';
 import type { Config } from './config.ts';

@@ -1,8 +1,9 @@
-import type { FastifyInstance, InjectOptions } from 'fastify';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import type { InjectOptions } from 'fastify';
+import { expect, test } from 'vitest';
 import openApi from '../openapi.json' with { type: 'json' };
-import { createAccountData, type AccountData } from '../test/account-data.ts';
-import { createTestApp, createTestUser, type TestUser } from '../test/app.ts';
+import { createAccountData } from '../test/account-data.ts';
+import { createTestUser } from '../test/app.ts';
+import { setUpApp } from '../test/suite.ts';
 import { createEmailCode } from './auth/email-codes.ts';
 
 const PUBLIC_OPERATIONS = [
@@ -24,16 +25,9 @@ const operations = Object.entries(openApi.paths).flatMap(([path, methods]) =>
 );
 const signedInOperations = operations.filter((it) => it.isSignedIn).map(({ name }) => name);
 
-let app: FastifyInstance;
-let owner: TestUser;
-let data: AccountData;
-
-beforeAll(async () => {
-  app = await createTestApp();
-  data = await createAccountData(app);
-  owner = data.user;
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const data = await createAccountData(app);
+const owner = data.user;
 
 type Attempt = Pick<InjectOptions, 'url' | 'body' | 'headers'> & { status: number };
 

@@ -1,7 +1,8 @@
 import { accountRoutes } from './account/routes.ts';
 import { adrRoutes } from './adr/routes.ts';
 import { associationRoutes } from './auth/association-routes.ts';
-import { sessionRoutes } from './auth/routes.ts';
+import { passkeyRoutes } from './auth/passkey-routes.ts';
+import { sessionRoutes } from './auth/session-routes.ts';
 import { billingRoutes } from './billing/routes.ts';
 import { exportRoutes } from './export/routes.ts';
 import { fleetRoutes } from './fleet/routes.ts';
@@ -16,6 +17,7 @@ export const publicRoutes = [healthRoutes, associationRoutes, verificationRoutes
 
 export const signedInRoutes = [
   sessionRoutes,
+  passkeyRoutes,
   accountRoutes,
   billingRoutes,
   shipmentRoutes,

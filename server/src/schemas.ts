@@ -1,6 +1,5 @@
-import { Type, type TSchema } from 'typebox';
-
-export const MAX_TEXT_LENGTH = 2000;
+import { Type, type Static, type TSchema } from 'typebox';
+import { MAX_TEXT_LENGTH } from './shared-domain/limits.ts';
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
 const STORABLE_TEXT_PATTERN = '^[^\\u0000\\p{Surrogate}]*$';
@@ -34,6 +33,11 @@ export const ErrorBody = Type.Object({
   message: Type.String(),
   field: Type.Optional(Type.String()),
 });
+
+export const Language = createEnum(['es', 'en']);
+export type Language = Static<typeof Language>;
+
+export const NoContent = Type.Null({ description: 'No content' });
 
 /** Describes a binary request or response body. */
 export function createFileContent(mediaType: string) {

@@ -28,7 +28,7 @@ function encodeAuthenticatorData(ceremony: Ceremony, extraFlags = 0): Buffer {
 }
 
 /** A software WebAuthn authenticator with one ES256 credential. */
-export function createTestAuthenticator() {
+export function createTestAuthenticator(credentialIdLength = 16) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const { x = '', y = '' } = publicKey.export({ format: 'jwk' });
   const coseKey = new Map<number, number | Uint8Array>([
@@ -38,7 +38,7 @@ export function createTestAuthenticator() {
     [-2, Buffer.from(x, 'base64url')],
     [-3, Buffer.from(y, 'base64url')],
   ]);
-  const credentialId = randomBytes(16);
+  const credentialId = randomBytes(credentialIdLength);
 
   function wrapResponse(fields: Record<string, Uint8Array>) {
     const id = credentialId.toString('base64url');
@@ -53,7 +53,7 @@ export function createTestAuthenticator() {
       const authData = Buffer.concat([
         encodeAuthenticatorData(ceremony, FLAGS.hasCredentialData),
         Buffer.alloc(16),
-        Buffer.of(0, credentialId.length),
+        Buffer.of(credentialIdLength >> 8, credentialIdLength & 0xff),
         credentialId,
         isoCBOR.encode(coseKey),
       ]);

@@ -10,6 +10,16 @@ async function runAdminStatement(databaseUrl: string, statement: string): Promis
   await client.query(statement).finally(() => client.end());
 }
 
+/** Not WITH (FORCE), which a role without superuser rights is refused while autovacuum runs. */
+async function dropDatabase(adminUrl: string, name: string): Promise<void> {
+  await runAdminStatement(
+    adminUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${name}' AND backend_type = 'client backend'`,
+  );
+  await runAdminStatement(adminUrl, `DROP DATABASE ${name}`);
+}
+
 /** Creates a database of its own on the PostgreSQL server in DATABASE_URL. */
 export async function createEmptyTestDatabase(): Promise<TestDatabase> {
   const adminUrl = process.env.DATABASE_URL;
@@ -18,10 +28,7 @@ export async function createEmptyTestDatabase(): Promise<TestDatabase> {
   await runAdminStatement(adminUrl, `CREATE DATABASE ${name}`);
   const url = new URL(adminUrl);
   url.pathname = name;
-  return {
-    url: url.href,
-    drop: () => runAdminStatement(adminUrl, `DROP DATABASE ${name} WITH (FORCE)`),
-  };
+  return { url: url.href, drop: () => dropDatabase(adminUrl, name) };
 }
 
 export async function createTestDatabase(): Promise<TestDatabase> {

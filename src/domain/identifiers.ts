@@ -1,6 +1,8 @@
 import { validate as validateSpanishTaxId } from 'stdnum/lib/cjs/es/nif';
 import { cleanText } from './text';
 
+export { isSpanishPlate } from '../../server/src/shared-domain/plates';
+
 /** Upper-cases a plate, and spaces a current Spanish one as it reads on the vehicle. */
 export function formatPlate(typedPlate: string): string {
   const plate = cleanText(typedPlate).toUpperCase();
@@ -25,9 +27,4 @@ export function formatTaxId(typedTaxId: string, countryCode: string): string {
 /** Checks the format and check digit of a Spanish NIF, NIE or CIF. Other countries' pass. */
 export function isValidTaxId(typedTaxId: string, countryCode: string): boolean {
   return countryCode !== 'ES' || validateSpanishTaxId(formatTaxId(typedTaxId, countryCode)).isValid;
-}
-
-/** True for a formatted plate of the current or the provincial Spanish series. */
-export function isSpanishPlate(plate: string): boolean {
-  return /^((R )?\d{4} [A-Z]{3}|[A-Z]{1,2}[ -]\d{4}[ -][A-Z]{1,2})$/.test(plate);
 }

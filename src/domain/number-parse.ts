@@ -1,3 +1,4 @@
+import { MAX_QUANTITY } from './limits';
 import { formatNumber } from './number-format';
 import { cleanText } from './text';
 import type { Language } from './types';
@@ -8,7 +9,6 @@ export type ParsedNumber =
   | { status: 'ambiguous'; groupedValue: number; decimalValue: number }
   | { status: 'empty' | 'malformed' | 'notPositive' | 'tooLarge' };
 
-const MAX_VALUE = 1e9;
 const DECIMAL_SEPARATORS = { es: ',', en: '.' };
 
 // Tonnes are absent on purpose: "24 t" must not become 24 kg.
@@ -50,7 +50,7 @@ export function parseNumber(typedText: string, language: Language): ParsedNumber
   if (!digits || /^\d{3}.*[1-9]/.test(digits.decimalDigits)) return { status: 'malformed' };
   const value = Number(`0${digits.integerDigits}.${digits.decimalDigits}0`);
   if (value === 0) return { status: 'notPositive' };
-  return value > MAX_VALUE ? { status: 'tooLarge' } : { status: 'valid', value };
+  return value > MAX_QUANTITY ? { status: 'tooLarge' } : { status: 'valid', value };
 }
 
 /** Returns the value of `typedText`, or undefined unless it is valid. */

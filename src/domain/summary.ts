@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 import { parseUnNumber } from './adr/un-number';
-import { getCurrentPlates, getTotalWeightKg } from './lifecycle';
+import { getCurrentPlates, getTotalWeightKg, getUnNumbers } from './lifecycle';
 import { joinParts, toSearchText } from './text';
 import type { DraftShipment, IssuedShipment, Shipment, ShipmentStatus } from './types';
 
@@ -57,7 +57,7 @@ function getIssuedFields(shipment: IssuedShipment) {
     draftId: shipment.draftId,
     totalWeightKg: getTotalWeightKg(shipment.goods),
     vehiclePlate: getCurrentPlates(shipment).vehiclePlate,
-    unNumbers: uniq(shipment.goods.flatMap((line) => line.unNumber ?? [])),
+    unNumbers: getUnNumbers(shipment.goods),
   };
 }
 

@@ -1,3 +1,7 @@
+import { toSearchText } from '../../server/src/shared-domain/text';
+
+export { toSearchText };
+
 /** Composes accents, drops control and zero-width characters, and collapses spaces. */
 export function cleanText(text: string): string {
   return text
@@ -5,16 +9,6 @@ export function cleanText(text: string): string {
     .replace(/[^\S\n]/g, ' ')
     .replace(/(?!\n)[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
     .replace(/ {2,}/g, ' ')
-    .trim();
-}
-
-/** Returns the form in which texts are compared: lowercase, without accents or punctuation. */
-export function toSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
 

@@ -1,26 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccountData, type AccountData } from '../../test/account-data.ts';
-import { createTestApp, type TestUser } from '../../test/app.ts';
+import { type TestUser } from '../../test/app.ts';
 import { runEntryPoint } from '../../test/commands.ts';
-import { createWrongCode, startTestInbox, type TestInbox } from '../../test/inbox.ts';
+import { createWrongCode } from '../../test/inbox.ts';
+import { setUpApp, setUpInbox } from '../../test/suite.ts';
 import { setInvoicedPlan } from '../billing/subscriptions.ts';
 import { purgeExpiredData } from './deletion.ts';
 
-let inbox: TestInbox;
-let app: FastifyInstance;
+const inbox = await setUpInbox();
+const app = await setUpApp({ smtpUrl: inbox.url });
 let user: TestUser;
 let data: AccountData;
 
-beforeAll(async () => {
-  inbox = await startTestInbox();
-  app = await createTestApp({ smtpUrl: inbox.url });
-});
-afterAll(async () => {
-  await app.close();
-  await inbox.stop();
-});
 beforeEach(async () => {
   data = await createAccountData(app);
   user = data.user;

@@ -5,8 +5,7 @@ import { EmailCode } from '../auth/schemas.ts';
 import { getUserEmail } from '../auth/users.ts';
 import { getPlanStatus, PlanStatus } from '../billing/subscriptions.ts';
 import { queryRow } from '../database/pool.ts';
-import { createObject, DateTime, ErrorBody, Uuid } from '../schemas.ts';
-import { NoContent } from '../sync/route-schemas.ts';
+import { createObject, DateTime, ErrorBody, NoContent, Uuid } from '../schemas.ts';
 import { deleteAccount } from './deletion.ts';
 
 const Profile = Type.Object({

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { createBundledTable } from '../shared-domain/adr-table/table.ts';
 import { parseCompleteBamFile } from './bam-file.ts';
-import { createBundledTable } from './bundled/table.ts';
 import type { AdrVariant } from './schemas.ts';
 import { toNameKey } from './spanish-names.ts';
 import { formatVariantValues, groupByUnNumber } from './translate.ts';

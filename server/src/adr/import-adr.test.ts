@@ -1,12 +1,10 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import type { FastifyInstance } from 'fastify';
 import { Value } from 'typebox/value';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp, createTestUser, type TestUser } from '../../test/app.ts';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createTestUser } from '../../test/app.ts';
 import { createCompleteBamText } from '../../test/bam-fixture.ts';
+import { writeSourceFile } from '../../test/source-files.ts';
+import { setUpApp } from '../../test/suite.ts';
 import { importAdrSource } from './import-adr.ts';
 import { AdrTable } from './schemas.ts';
 
@@ -19,21 +17,13 @@ const BAM_TEXT = createCompleteBamText([
   { S_UNNR: '1265', S_NAME_E: 'ISOPENTANE' },
 ]);
 
-let app: FastifyInstance;
-let user: TestUser;
-let directory: string;
+const app = await setUpApp();
+const user = await createTestUser(app);
 
-beforeAll(async () => {
-  app = await createTestApp();
-  user = await createTestUser(app);
-  directory = await mkdtemp(join(tmpdir(), 'adr-test-'));
-});
 beforeEach(() => app.pool.query('DELETE FROM adr_imports'));
-afterAll(() => Promise.all([app.close(), rm(directory, { recursive: true })]));
 
 async function importFile(fileName: string, content: string | Buffer, edition?: string) {
-  await writeFile(join(directory, fileName), content);
-  return importAdrSource(app.pool, join(directory, fileName), { edition });
+  return importAdrSource(app.pool, await writeSourceFile(fileName, content), { edition });
 }
 
 const importBamFile = () => importFile('ADR25_csv.txt', Buffer.from(BAM_TEXT, 'latin1'));

@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import type { Queryable } from '../database/pool.ts';
 import { openSource, type ProgressListener, type SourceFile } from '../imports/open-source.ts';
+import { BUNDLED_EDITION } from '../shared-domain/adr-table/table.ts';
 import { isBamFile, parseCompleteBamFile } from './bam-file.ts';
-import { BUNDLED_EDITION } from './bundled/table.ts';
 import { getImport, replaceSpanishNames, replaceVariants } from './queries.ts';
 import { parseSpanishNames } from './spanish-names.ts';
 import { groupByUnNumber, translateVariants } from './translate.ts';

@@ -4,7 +4,7 @@ import { gzip } from 'node:zlib';
 import type { FastifyPluginAsync } from 'fastify';
 import { Type } from 'typebox';
 import type { Queryable } from '../database/pool.ts';
-import { createBundledTable } from './bundled/table.ts';
+import { createBundledTable } from '../shared-domain/adr-table/table.ts';
 import { getImport, getImportRevision } from './queries.ts';
 import { AdrTable } from './schemas.ts';
 import { translateVariants } from './translate.ts';

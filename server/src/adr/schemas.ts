@@ -32,6 +32,5 @@ export const AdrTable = createObject({
   variants: Type.Array(AdrVariant),
 });
 
-export type BilingualText = Static<typeof BilingualText>;
 export type AdrVariant = Static<typeof AdrVariant>;
 export type AdrTable = Static<typeof AdrTable>;

@@ -1,3 +1,4 @@
+import { toCompactSearchText } from '../shared-domain/text.ts';
 import { createLineError, parseDelimitedRows, parseUnNumberCell } from './delimited-rows.ts';
 
 /** `englishName` says which alternative name is translated. It is empty if the CSV omits it. */
@@ -18,10 +19,8 @@ const MAX_HEADER_LINE_NUMBER = 10;
 
 /** Returns the form in which names are compared: letters and digits, in lowercase. */
 export function toNameKey(name: string): string {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+  // NFKD turns the º of "Nº ONU" into a letter o.
+  return toCompactSearchText(name.normalize('NFKD'));
 }
 
 function findColumnIndex(cells: string[], column: keyof typeof COLUMN_PATTERNS): number {

@@ -1,4 +1,4 @@
-import { createBundledTable } from './bundled/table.ts';
+import { createBundledTable } from '../shared-domain/adr-table/table.ts';
 import type { AdrVariant } from './schemas.ts';
 import { toNameKey, type SpanishName } from './spanish-names.ts';
 

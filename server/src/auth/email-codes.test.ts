@@ -1,30 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, InjectOptions } from 'fastify';
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import {
-  createWrongCode,
-  REFUSED_ADDRESS,
-  startTestInbox,
-  type TestInbox,
-} from '../../test/inbox.ts';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { createWrongCode, REFUSED_ADDRESS, startTestInbox } from '../../test/inbox.ts';
+import { setUpApp, setUpInbox } from '../../test/suite.ts';
 import { buildApp } from '../app.ts';
 import type { Config } from '../config.ts';
 import { MAX_CODE_ATTEMPTS } from './email-codes.ts';
 
-let inbox: TestInbox;
-let app: FastifyInstance;
+const inbox = await setUpInbox();
+const app = await setUpApp({ smtpUrl: inbox.url });
 let email: string;
-
-beforeAll(async () => {
-  inbox = await startTestInbox();
-  app = await createTestApp({ smtpUrl: inbox.url });
-});
-
-afterAll(async () => {
-  await app.close();
-  await inbox.stop();
-});
 
 beforeEach(async () => {
   email = `${randomUUID()}@example.com`;

@@ -1,6 +1,5 @@
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp, createTestUser, type TestUser } from '../../test/app.ts';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createTestUser, type TestUser } from '../../test/app.ts';
 import {
   createTestAuthenticator,
   registerPasskey,
@@ -8,6 +7,7 @@ import {
   type TestAuthenticator,
 } from '../../test/authenticator.ts';
 import { testEnvironment } from '../../test/config.ts';
+import { setUpApp } from '../../test/suite.ts';
 import { loadConfig } from '../config.ts';
 
 const FINGERPRINT = Array(32).fill('FB').join(':');
@@ -18,20 +18,16 @@ const INVALID_CEREMONIES: Partial<Ceremony>[] = [
   { isUserVerified: false },
 ];
 
-let app: FastifyInstance;
+const { passkeys, appleAppId, androidApp } = loadConfig({
+  ...testEnvironment,
+  APPLE_APP_ID: 'ABCDE12345.example.arriero',
+  ANDROID_PACKAGE_NAME: 'example.arriero',
+  ANDROID_CERTIFICATE_FINGERPRINTS: FINGERPRINT.toLowerCase(),
+});
+const app = await setUpApp({ passkeys, appleAppId, androidApp });
 let user: TestUser;
 let authenticator: TestAuthenticator;
 
-beforeAll(async () => {
-  const { passkeys, appleAppId, androidApp } = loadConfig({
-    ...testEnvironment,
-    APPLE_APP_ID: 'ABCDE12345.example.arriero',
-    ANDROID_PACKAGE_NAME: 'example.arriero',
-    ANDROID_CERTIFICATE_FINGERPRINTS: FINGERPRINT.toLowerCase(),
-  });
-  app = await createTestApp({ passkeys, appleAppId, androidApp });
-});
-afterAll(() => app.close());
 beforeEach(async () => {
   user = await createTestUser(app);
   authenticator = createTestAuthenticator();
@@ -62,6 +58,14 @@ describe('registration', () => {
     const response = await registerPasskey(app, user.headers, undefined, overrides);
     expect(response.json().code).toBe('invalid_passkey');
     expect(await listPasskeys()).toHaveLength(1);
+  });
+
+  test.each([
+    [1023, 204],
+    [4000, 400],
+  ])('with a credential id of %i bytes gets status %i', async (byteCount, expected) => {
+    const response = await registerPasskey(app, user.headers, createTestAuthenticator(byteCount));
+    expect(response.statusCode).toBe(expected);
   });
 
   test("cannot take over another user's credential", async () => {

@@ -11,13 +11,15 @@ import type { Pool } from 'pg';
 import type { Static } from 'typebox';
 import { queryRow } from '../database/pool.ts';
 import { HttpError } from '../errors.ts';
-import type { Passkey, PasskeyAnswer, PasskeyChallenge } from './schemas.ts';
+import type { Passkey, PasskeyResponse, PasskeyChallenge } from './schemas.ts';
 import { getUserEmail } from './users.ts';
 
-type Answer = Static<typeof PasskeyAnswer>;
+type ChallengeResponse = Static<typeof PasskeyResponse>;
 type Challenge = Static<typeof PasskeyChallenge>;
 
 const CHALLENGE_LIFETIME = '5 minutes';
+/** WebAuthn allows 1,023 bytes, here in base64url. A far longer id would not fit the index. */
+const CREDENTIAL_ID_PATTERN = /^[\w-]{1,1364}$/;
 
 function refusePasskey(cause?: unknown): never {
   const message = 'The credential failed verification';
@@ -78,14 +80,15 @@ export async function startRegistration(app: FastifyInstance, userId: string): P
 export async function finishRegistration(
   app: FastifyInstance,
   userId: string,
-  answer: Answer,
+  body: ChallengeResponse,
 ): Promise<void> {
   const { registrationInfo } = await verifyRegistrationResponse({
-    ...(await consumeChallenge(app, answer.challengeId, userId)),
-    response: answer.credential as RegistrationResponseJSON,
+    ...(await consumeChallenge(app, body.challengeId, userId)),
+    response: body.credential as RegistrationResponseJSON,
   }).catch(refusePasskey);
   if (!registrationInfo) refusePasskey();
   const { credential } = registrationInfo;
+  if (!CREDENTIAL_ID_PATTERN.test(credential.id)) refusePasskey();
   const { rowCount } = await app.pool.query(
     `INSERT INTO passkeys (user_id, credential_id, public_key, counter)
      VALUES ($1, $2, $3, $4) ON CONFLICT (credential_id) DO NOTHING`,
@@ -103,10 +106,13 @@ export async function startAuthentication(app: FastifyInstance): Promise<Challen
 }
 
 /** Returns the id of the passkey's user. */
-export async function finishAuthentication(app: FastifyInstance, answer: Answer): Promise<string> {
-  const expectations = await consumeChallenge(app, answer.challengeId, null);
-  const response = answer.credential as AuthenticationResponseJSON;
-  if (typeof response.id !== 'string' || !/^[\w-]+$/.test(response.id)) refusePasskey();
+export async function finishAuthentication(
+  app: FastifyInstance,
+  body: ChallengeResponse,
+): Promise<string> {
+  const expectations = await consumeChallenge(app, body.challengeId, null);
+  const response = body.credential as AuthenticationResponseJSON;
+  if (typeof response.id !== 'string' || !CREDENTIAL_ID_PATTERN.test(response.id)) refusePasskey();
   const { rows } = await app.pool.query<{ userId: string; publicKey: Buffer; counter: string }>(
     `SELECT user_id AS "userId", public_key AS "publicKey", counter
      FROM passkeys WHERE credential_id = $1`,

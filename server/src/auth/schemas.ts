@@ -17,7 +17,7 @@ const WebAuthnJson = Type.Unsafe<object>({ type: 'object', additionalProperties:
 
 export const PasskeyChallenge = Type.Object({ challengeId: Uuid, options: WebAuthnJson });
 
-export const PasskeyAnswer = createObject({ challengeId: Uuid, credential: WebAuthnJson });
+export const PasskeyResponse = createObject({ challengeId: Uuid, credential: WebAuthnJson });
 
 export const Passkey = Type.Object({
   id: Uuid,

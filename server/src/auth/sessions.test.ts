@@ -1,17 +1,13 @@
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { createTestApp, createTestUser, type TestUser } from '../../test/app.ts';
+import { beforeEach, expect, test } from 'vitest';
+import { createTestUser, type TestUser } from '../../test/app.ts';
+import { setUpApp } from '../../test/suite.ts';
 import { createSession } from './sessions.ts';
 
 type Phone = Pick<TestUser, 'headers'>;
 
-let app: FastifyInstance;
+const app = await setUpApp();
 let user: TestUser;
 
-beforeAll(async () => {
-  app = await createTestApp();
-});
-afterAll(() => app.close());
 beforeEach(async () => {
   user = await createTestUser(app);
 });

@@ -53,7 +53,7 @@ async function startGooglePlay(overrides: object = {}, lookUpStatusCode = 200) {
   const validateReceipt = createGoogleValidator({
     apiUrl,
     packageName: 'example.arriero',
-    productIds: ['monthly'],
+    productIds: ['monthly', 'yearly'],
     serviceAccount: {
       clientEmail: CLIENT_EMAIL,
       privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
@@ -94,6 +94,19 @@ test('an upgrade names the purchase that it replaces', async () => {
   const google = await startGooglePlay({ linkedPurchaseToken: 'earlier' });
   expect((await google.validateReceipt(TOKEN)).replacedPurchaseId).toBe('earlier');
 });
+
+test.each([undefined, '2020-01-01T00:00:00Z'])(
+  'a line item that ends at %s does not hide the current one',
+  async (expiryTime) => {
+    const google = await startGooglePlay({
+      lineItems: [
+        { productId: 'yearly', expiryTime },
+        { productId: 'monthly', expiryTime: EXPIRY_TIME },
+      ],
+    });
+    expect((await google.validateReceipt(TOKEN)).expiresAt).toEqual(new Date(EXPIRY_TIME));
+  },
+);
 
 test('another product is refused', async () => {
   const google = await startGooglePlay({

@@ -61,7 +61,11 @@ async function fetchAccessToken(account: GoogleBillingConfig['serviceAccount']):
   return Value.Parse(AccessToken, body).access_token;
 }
 
-async function lookUpPurchase(config: GoogleBillingConfig, token: string): Promise<Purchase> {
+function getExpiryMs({ expiryTime }: { expiryTime?: string }): number {
+  return expiryTime ? Date.parse(expiryTime) : 0;
+}
+
+async function fetchPurchase(config: GoogleBillingConfig, token: string): Promise<Purchase> {
   const purchasesUrl = `${config.apiUrl}/androidpublisher/v3/applications/${config.packageName}/purchases`;
   const headers = { authorization: `Bearer ${await fetchAccessToken(config.serviceAccount)}` };
 
@@ -74,9 +78,10 @@ async function lookUpPurchase(config: GoogleBillingConfig, token: string): Promi
   const body = await requireSuccess(response, 'subscriptionsv2.get').json();
   const subscription = Value.Parse(SubscriptionPurchase, body);
 
-  const item = subscription.lineItems.find(({ productId }) =>
-    config.productIds.includes(productId),
-  );
+  // After a deferred change of product, the purchase lists both the old and the new one.
+  const [item] = subscription.lineItems
+    .filter(({ productId }) => config.productIds.includes(productId))
+    .sort((first, second) => getExpiryMs(second) - getExpiryMs(first));
   if (!item) refuseReceipt('productId is unknown');
   if (!item.expiryTime || !PAID_STATES.includes(subscription.subscriptionState)) {
     refuseReceipt(`subscriptionState is ${subscription.subscriptionState}`);
@@ -103,7 +108,7 @@ export function createGoogleValidator(config: GoogleBillingConfig): ReceiptValid
     // The token becomes a path segment and the purchase's identity, so it has one spelling only.
     if (!/^[\w-][\w.-]{0,1999}$/.test(token)) refuseReceipt('it is not a purchase token');
     try {
-      return await lookUpPurchase(config, token);
+      return await fetchPurchase(config, token);
     } catch (error) {
       if (error instanceof HttpError) throw error;
       throw new HttpError(503, 'store_unreachable', 'The Google Play look-up failed', {}, error);

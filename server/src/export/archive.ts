@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
 import { makeZip } from 'client-zip';
 import type { Pool } from 'pg';
-import type { Language } from '../shipments/labels.ts';
+import { formatPdfFileName, getPdfKey } from '../shared-domain/documents.ts';
+import type { Language } from '../schemas.ts';
 import { findPdf } from '../shipments/pdfs.ts';
 import type { IssuedShipment } from '../shipments/record-schemas.ts';
 import { formatHeaderRow, formatShipmentRow } from './csv.ts';
@@ -34,17 +35,22 @@ async function* readShipments(pool: Pool, { accountId, from, to }: ExportRequest
 
 /** Lists both PDFs of every version. `label` is the shipment's part of the file names. */
 function listPdfs({ events, scope }: IssuedShipment, label: string, text: ExportText) {
-  const waybillTitle = scope === 'international' ? 'CMR' : text.waybill;
   return events.flatMap((event, index) => {
-    const formatName = (title: string) =>
-      index === events.length - 1
-        ? `${title} ${label}.pdf`
-        : `${text.earlierVersions}/${title} ${label} v${index + 1}.pdf`;
-    const lastModified = new Date(event.occurredAt);
-    return [
-      { name: formatName('DeCA'), pdfKey: event.controlPdfKey, lastModified },
-      { name: formatName(waybillTitle), pdfKey: event.waybillPdfKey, lastModified },
-    ];
+    const isNewest = index === events.length - 1;
+    return (['control', 'waybill'] as const).map((kind) => {
+      const fileName = formatPdfFileName({
+        kind,
+        number: label,
+        isInternational: scope === 'international',
+        supersededVersion: isNewest ? undefined : index + 1,
+        nationalWaybillTitle: text.waybill,
+      });
+      return {
+        name: isNewest ? fileName : `${text.earlierVersions}/${fileName}`,
+        pdfKey: getPdfKey(event, kind),
+        lastModified: new Date(event.occurredAt),
+      };
+    });
   });
 }
 

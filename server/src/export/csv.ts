@@ -1,5 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
-import { getCurrentPlates, getTotalWeightKg, getUnNumbers } from '../shipments/lifecycle.ts';
+import { getQrUrl } from '../shared-domain/documents.ts';
+import { getTotalWeightKg, getUnNumbers } from '../shared-domain/goods.ts';
+import { getCurrentPlates } from '../shared-domain/plates.ts';
 import type { IssuedShipment, Party, Place } from '../shipments/record-schemas.ts';
 import { formatCalendarDate, formatDateTime } from '../shipments/time.ts';
 import type { ExportText } from './text.ts';
@@ -46,13 +48,13 @@ const COLUMNS = {
   drivers: ({ drivers }) => drivers.map((driver) => driver.name).join(', '),
   goods: ({ goods }) => goods.map((line) => line.description).join(', '),
   packages: ({ goods }) => goods.reduce((total, line) => total + line.packages, 0),
-  weightKg: getTotalWeightKg,
-  unNumbers: (shipment) => getUnNumbers(shipment).join(', '),
+  weightKg: ({ goods }) => getTotalWeightKg(goods),
+  unNumbers: ({ goods }) => getUnNumbers(goods).join(', '),
   priceEur: ({ price }) => (price.kind === 'amount' ? price.amountEur : undefined),
   payer: ({ price }, text) => text[price.kind === 'amount' ? price.payer : price.kind],
   observations: ({ observations }) => observations,
   deliveryNote: (shipment) => findDelivery(shipment)?.deliveryNote,
-  link: ({ publicUrl, verifyToken }) => `${publicUrl}/deca/${verifyToken}`,
+  link: (shipment) => getQrUrl(shipment, 'control'),
 } satisfies Partial<Record<keyof ExportText, CellGetter>>;
 
 /** Spanish Excel expects semicolons and decimal commas. */

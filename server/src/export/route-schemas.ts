@@ -1,12 +1,12 @@
 import { Type } from 'typebox';
-import { CalendarDate, ErrorBody, createEnum, createFileContent } from '../schemas.ts';
+import { CalendarDate, ErrorBody, Language, createFileContent } from '../schemas.ts';
 
 export const getExportSchema = {
   summary: 'Download the PDFs and a CSV of the shipments issued in a date range',
   querystring: Type.Object({
     from: CalendarDate,
     to: CalendarDate,
-    language: Type.Optional(createEnum(['es', 'en'])),
+    language: Type.Optional(Language),
   }),
   response: { 200: createFileContent('application/zip'), default: ErrorBody },
 };

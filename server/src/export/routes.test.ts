@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
 import { fromBufferPromise } from 'yauzl';
-import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createShipmentClient } from '../../test/shipment-client.ts';
 import {
   YEAR,
   appendEvent,
@@ -16,15 +15,11 @@ import {
   createShipment,
   getPdf,
 } from '../../test/shipment-fixtures.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
 import { EXPORT_PAGE_SIZE, createExportStream } from './archive.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 const JANUARY = { from: `${YEAR}-01-01`, to: `${YEAR}-01-31` };
 

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
-import { ErrorBody, Uuid, createEnum } from '../schemas.ts';
+import { ErrorBody, NoContent, Uuid, createEnum } from '../schemas.ts';
 import { createRecordRef } from '../sync/record-schemas.ts';
-import { DeletionQuery, NoContent, Tombstone } from '../sync/route-schemas.ts';
+import { DeletionQuery, Tombstone } from '../sync/route-schemas.ts';
 
 const FleetParams = Type.Object({ id: Type.Union([Uuid, createEnum(['carrier', 'defaults'])]) });
 

@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
+import { expect, test } from 'vitest';
+import { createShipmentClient } from '../../test/shipment-client.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
 import type { FleetRecord } from './record-schemas.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 const updatedAt = '2027-01-10T08:00:00.000Z';
 const LATER = '2027-01-10T09:00:00.000Z';

@@ -1,8 +1,8 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { MAX_RECORD_BYTES } from '../shared-domain/limits.ts';
 import { runWithAccountLock } from '../sync/account-lock.ts';
 import { writeRevision } from '../sync/editable-records.ts';
 import { assertIdMatchesPath } from '../sync/records.ts';
-import { MAX_RECORD_BYTES } from '../sync/route-schemas.ts';
 import { useVerbatimJson } from '../sync/verbatim-json.ts';
 import { deleteFleetRecordSchema, putFleetRecordSchema } from './route-schemas.ts';
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createAccountData } from '../../test/account-data.ts';
@@ -9,7 +10,6 @@ let app: FastifyInstance;
 beforeEach(async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   app = await createTestApp({ maxEventLoopDelayMs: 1000, databasePoolSize: 1 });
-  await app.ready();
 });
 
 afterEach(async () => {
@@ -26,16 +26,31 @@ function takeSamples(sampleCount: number, elapsedMs: number): void {
   }
 }
 
+async function startListening(): Promise<void> {
+  await app.listen({ host: '127.0.0.1', port: 0 });
+  // The onListen hooks run after listen() resolves.
+  await setImmediate();
+}
+
 async function getStatusCode(url: string): Promise<number> {
   return (await app.inject(url)).statusCode;
 }
 
+test('a slow start sheds nothing', async () => {
+  await app.ready();
+  takeSamples(OVERLOAD_SAMPLE_COUNT, 2000);
+  await startListening();
+  expect(await getStatusCode('/me')).toBe(401);
+});
+
 test('one long stall sheds nothing', async () => {
+  await startListening();
   takeSamples(1, 30_000);
   expect(await getStatusCode('/me')).toBe(401);
 });
 
 test("a sustained delay sheds the phones' requests until it ends", async () => {
+  await startListening();
   takeSamples(OVERLOAD_SAMPLE_COUNT, 2000);
   const response = await app.inject('/me');
   expect([response.statusCode, response.headers['retry-after']]).toEqual([503, '10']);
@@ -45,6 +60,7 @@ test("a sustained delay sheds the phones' requests until it ends", async () => {
 
 test('an inspector is served during an overload', async () => {
   const { shipment } = await createAccountData(app);
+  await startListening();
   takeSamples(OVERLOAD_SAMPLE_COUNT, 2000);
   expect(await getStatusCode(`/deca/${shipment.verifyToken}`)).toBe(200);
 });

@@ -4,7 +4,7 @@ import { HttpError } from '../errors.ts';
 const SAMPLE_INTERVAL_MS = 100;
 
 /**
- * One stall, such as the start on a busy machine, is not an overload. @fastify/under-pressure
+ * One stall, such as a pause of the virtual machine, is not an overload. @fastify/under-pressure
  * judges each sample alone, and so refuses requests after any stall.
  */
 export const OVERLOAD_SAMPLE_COUNT = 3;
@@ -19,12 +19,16 @@ export const loadShedding = fastifyPlugin(async (scope) => {
   if (maxEventLoopDelayMs === 0) return;
 
   let slowSampleCount = 0;
-  let sampledAt = performance.now();
-  const timer = setInterval(() => {
-    const delayMs = performance.now() - sampledAt - SAMPLE_INTERVAL_MS;
-    slowSampleCount = delayMs > maxEventLoopDelayMs ? slowSampleCount + 1 : 0;
-    sampledAt = performance.now();
-  }, SAMPLE_INTERVAL_MS).unref();
+  let timer: NodeJS.Timeout | undefined;
+  // Sampling starts here because compiling the routes stalls the event loop repeatedly.
+  scope.addHook('onListen', async () => {
+    let sampledAt = performance.now();
+    timer = setInterval(() => {
+      const delayMs = performance.now() - sampledAt - SAMPLE_INTERVAL_MS;
+      slowSampleCount = delayMs > maxEventLoopDelayMs ? slowSampleCount + 1 : 0;
+      sampledAt = performance.now();
+    }, SAMPLE_INTERVAL_MS).unref();
+  });
   scope.addHook('onClose', async () => clearInterval(timer));
 
   scope.addHook('onRequest', (_request, reply, done) => {

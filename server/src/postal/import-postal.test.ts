@@ -1,17 +1,11 @@
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
+import { expect, test } from 'vitest';
 import { runEntryPoint } from '../../test/commands.ts';
 import { createZip, serveFiles, writeSourceFile } from '../../test/source-files.ts';
+import { setUpApp } from '../../test/suite.ts';
 import { importPostal } from './import-postal.ts';
 import { searchTowns } from './queries.ts';
 
-let app: FastifyInstance;
-
-beforeAll(async () => {
-  app = await createTestApp();
-});
-afterAll(() => app.close());
+const app = await setUpApp();
 
 function createRow(
   country: string,

@@ -1,18 +1,9 @@
+import { toSearchText } from '../shared-domain/text.ts';
+
 const ARTICLE = "(?:el|la|los|las|els|les|le|es|sa|ses|o|a|os|as|il|[ls]['’´`]?)";
 const TRAILING_ARTICLE_PATTERN = new RegExp(`^(.+?)\\s*[,(]\\s*(${ARTICLE})\\)?\\s*$`, 'i');
 const LEADING_ARTICLE_PATTERN = new RegExp(`^${ARTICLE} `);
 const CONNECTOR_PATTERN = /(?<= )(?:De|Del|La|Las|Los|El|Y|I|En|Da|Do|D')(?= |(?<='))/g;
-
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-};
 
 const ABBREVIATIONS: [pattern: RegExp, expansions: string[]][] = [
   [/\bst\b/i, ['saint', 'sant', 'sankt']],
@@ -35,13 +26,7 @@ function removeParentheses(name: string): string {
 }
 
 function toPlainWords(name: string): string {
-  return moveArticleToFront(name)
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(/[ßæœøłđı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
+  return toSearchText(moveArticleToFront(name));
 }
 
 export function hasArticle(name: string): boolean {

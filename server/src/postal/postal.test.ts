@@ -1,18 +1,15 @@
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createTestApp, createTestUser, type TestUser } from '../../test/app.ts';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { createTestUser } from '../../test/app.ts';
+import { setUpApp } from '../../test/suite.ts';
 import { loadBundledTowns } from './bundled-towns.ts';
 import type { TownCandidate } from './schemas.ts';
 
-let app: FastifyInstance;
-let user: TestUser;
+const app = await setUpApp();
+const user = await createTestUser(app);
 
 beforeAll(async () => {
-  app = await createTestApp();
-  user = await createTestUser(app);
   await loadBundledTowns(app.pool, ['ES', 'FR', 'PT']);
 });
-afterAll(() => app.close());
 
 function sendRequest(url: string, query: Record<string, string>) {
   return app.inject({ url, query, headers: user.headers });

@@ -1,10 +1,6 @@
-export type Language = 'es' | 'en';
-
 const english = {
   carrier: 'Carrier',
   contractualShipper: 'Contractual shipper',
-  sender: 'Sender',
-  recipient: 'Recipient',
   vehicle: 'Vehicle',
   trailer: 'Trailer',
   loadingTime: 'Loading date',
@@ -18,8 +14,6 @@ const english = {
 const spanish: typeof english = {
   carrier: 'Transportista efectivo',
   contractualShipper: 'Cargador contractual',
-  sender: 'Remitente',
-  recipient: 'Destinatario',
   vehicle: 'Vehículo',
   trailer: 'Remolque',
   loadingTime: 'Fecha de carga',

@@ -1,6 +1,5 @@
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
+import { describe, expect, test } from 'vitest';
+import { createShipmentClient } from '../../test/shipment-client.ts';
 import {
   GOODS_LINE,
   ISSUED_AT,
@@ -15,15 +14,11 @@ import {
   createSignature,
   createVehicleChange,
 } from '../../test/shipment-fixtures.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
 import { MAX_EVENTS, type IssuedShipment } from './record-schemas.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 type Edit = (shipment: IssuedShipment) => IssuedShipment;
 

@@ -1,3 +1,4 @@
+import { getStatus } from '../shared-domain/status.ts';
 import { createInvariantError, isSameJson } from '../sync/records.ts';
 import { MAX_EVENTS, type IssuedShipment, type ShipmentEvent } from './record-schemas.ts';
 import { isKnownTimeZone } from './time.ts';
@@ -36,7 +37,7 @@ function findStatusConflict({ events, status }: IssuedShipment): Conflict | unde
       field: `events.${events.indexOf(finalEvent) + 1}`,
     };
   }
-  const expectedStatus = finalEvent?.type ?? 'issued';
+  const expectedStatus = getStatus(events);
   if (status === expectedStatus) return undefined;
   return {
     code: 'status_mismatch',
@@ -108,19 +109,4 @@ export function assertInvariants(shipment: IssuedShipment): void {
     );
   }
   assertValidEvents(shipment.events);
-}
-
-/** Returns the plates in force after the last change of vehicle. */
-export function getCurrentPlates(shipment: IssuedShipment) {
-  const { vehiclePlate, trailerPlate } =
-    shipment.events.findLast((event) => event.type === 'vehicleChanged') ?? shipment;
-  return { vehiclePlate, trailerPlate };
-}
-
-export function getTotalWeightKg({ goods }: IssuedShipment): number {
-  return goods.reduce((total, line) => total + (line.weightKg ?? 0), 0);
-}
-
-export function getUnNumbers({ goods }: IssuedShipment): string[] {
-  return [...new Set(goods.flatMap((line) => line.unNumber ?? []))];
 }

@@ -1,7 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
+import { describe, expect, test } from 'vitest';
+import { createShipmentClient } from '../../test/shipment-client.ts';
 import {
   appendEvent,
   createDelivery,
@@ -11,15 +10,12 @@ import {
   createShipment,
   getPdf,
 } from '../../test/shipment-fixtures.ts';
-import { MAX_PDF_BYTES, MAX_UNREFERENCED_PDF_BYTES, MAX_UNREFERENCED_PDF_COUNT } from './pdfs.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
+import { MAX_PDF_BYTES } from '../shared-domain/limits.ts';
+import { MAX_UNREFERENCED_PDF_BYTES, MAX_UNREFERENCED_PDF_COUNT } from './pdfs.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 describe('uploading a PDF', () => {
   test('returns its SHA-256, under which the account downloads the same bytes', async () => {

@@ -2,7 +2,6 @@ import { hash } from 'node:crypto';
 import type { Queryable } from '../database/pool.ts';
 import type { AccountTransaction } from '../sync/account-lock.ts';
 
-export const MAX_PDF_BYTES = 5_000_000;
 export const MAX_UNREFERENCED_PDF_COUNT = 1000;
 export const MAX_UNREFERENCED_PDF_BYTES = 250_000_000;
 

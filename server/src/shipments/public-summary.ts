@@ -1,4 +1,6 @@
-import { getCurrentPlates, getTotalWeightKg, getUnNumbers } from './lifecycle.ts';
+import { getTotalWeightKg, getUnNumbers } from '../shared-domain/goods.ts';
+import { getCurrentPlates } from '../shared-domain/plates.ts';
+import { createRedactor } from '../shared-domain/redaction.ts';
 import type { IssuedShipment, Party, Place } from './record-schemas.ts';
 import { formatDateTime } from './time.ts';
 
@@ -21,24 +23,22 @@ function listReplacedPlates(shipment: IssuedShipment, eventIndex: number): strin
 }
 
 /**
- * Selects what anyone with the link may see. The verification page reads nothing else, so it
- * cannot show a signature, the price or the name of a driver or a companion.
+ * Selects what anyone with the link may see, which is never more than the control document shows.
+ * The verification page reads nothing else.
  */
 export function createPublicSummary(shipment: IssuedShipment) {
-  const { events, timeZone } = shipment;
+  const { events, observations, timeZone } = shipment;
   return {
     number: shipment.number,
     status: shipment.status,
     carrier: summarizeParty(shipment.carrier),
     contractualShipper: summarizeParty(shipment.contractualShipper),
-    sender: shipment.sender.name,
-    recipient: shipment.recipient.name,
     origin: summarizePlace(shipment.origin),
     destination: summarizePlace(shipment.destination),
     loadingTime: formatDateTime(shipment.loadingAt, timeZone),
-    totalWeightKg: getTotalWeightKg(shipment),
-    unNumbers: getUnNumbers(shipment),
-    observations: shipment.observations,
+    totalWeightKg: getTotalWeightKg(shipment.goods),
+    unNumbers: getUnNumbers(shipment.goods),
+    observations: observations && createRedactor(shipment)(observations),
     plates: getCurrentPlates(shipment),
     replacedByNumber: events.find((event) => event.type === 'cancelled')?.replacedByNumber,
     versions: events.map((event, index) => ({

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
+import { describe, expect, test, vi } from 'vitest';
 import {
   ISSUED_AT,
   YEAR,
@@ -11,16 +9,12 @@ import {
   createPdf,
   createShipment,
 } from '../../test/shipment-fixtures.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
 import { runInTransaction, type Queryable } from '../database/pool.ts';
 import { deleteAccountContent, getRetentionEnd, purgeExpiredDocuments } from './retention.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 async function deleteAccount(database: Queryable) {
   await database.query('UPDATE accounts SET deleted_at = now() WHERE id = $1', [client.accountId]);

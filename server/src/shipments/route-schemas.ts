@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
-import { ErrorBody, Uuid, createFileContent } from '../schemas.ts';
-import { DeletionQuery, NoContent, Shipment, Tombstone } from '../sync/route-schemas.ts';
+import { ErrorBody, NoContent, Uuid, createFileContent } from '../schemas.ts';
+import { DeletionQuery, Shipment, Tombstone } from '../sync/route-schemas.ts';
 import { PdfKey } from './record-schemas.ts';
 
 const ShipmentParams = Type.Object({ id: Uuid });

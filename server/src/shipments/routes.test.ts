@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
+import { describe, expect, test } from 'vitest';
+import { createShipmentClient } from '../../test/shipment-client.ts';
 import {
   GOODS_LINE,
   ISSUED_AT,
@@ -12,14 +11,10 @@ import {
   createPdf,
   createShipment,
 } from '../../test/shipment-fixtures.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 const EARLIER = `${YEAR}-01-10T08:00:00.000Z`;
 const LATER = `${YEAR}-01-10T09:00:00.000Z`;

@@ -1,10 +1,10 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { HttpError } from '../errors.ts';
+import { MAX_PDF_BYTES, MAX_RECORD_BYTES } from '../shared-domain/limits.ts';
 import { runWithAccountLock } from '../sync/account-lock.ts';
 import { assertIdMatchesPath } from '../sync/records.ts';
-import { MAX_RECORD_BYTES } from '../sync/route-schemas.ts';
 import { useVerbatimJson } from '../sync/verbatim-json.ts';
-import { MAX_PDF_BYTES, findPdf, hasPdfHeader, storePdf } from './pdfs.ts';
+import { findPdf, hasPdfHeader, storePdf } from './pdfs.ts';
 import { assertNotForeign } from './queries.ts';
 import {
   deleteShipmentSchema,
@@ -38,7 +38,7 @@ const pdfRoutes: FastifyPluginAsyncTypebox = async (app) => {
     if (!content) {
       throw new HttpError(404, 'not_found', `Shipment ${shipmentId} has no PDF ${pdfKey}`);
     }
-    return reply.type('application/pdf').header('cache-control', 'no-store').send(content);
+    return reply.type('application/pdf').send(content);
   });
 };
 

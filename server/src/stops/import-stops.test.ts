@@ -1,6 +1,4 @@
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { writeSourceFile } from '../../test/source-files.ts';
 import {
   createDatexFile,
@@ -8,18 +6,15 @@ import {
   createDatexRecord,
   createOsmFile,
 } from '../../test/stop-fixtures.ts';
+import { setUpApp } from '../../test/suite.ts';
 import { importStops } from './import-stops.ts';
 import type { OsmElement } from './osm-elements.ts';
 import type { Tags } from './osm-tags.ts';
 import { searchStops } from './search-stops.ts';
 
-let app: FastifyInstance;
+const app = await setUpApp();
 
-beforeAll(async () => {
-  app = await createTestApp();
-});
 beforeEach(() => app.pool.query('DELETE FROM stops'));
-afterAll(() => app.close());
 
 async function importFile(fileName: string, content: string | Uint8Array, namePrefix = '') {
   return importStops(app.pool, namePrefix + (await writeSourceFile(fileName, content)));

@@ -26,6 +26,7 @@ test.each<Tags>([
   { ...truckParking, maxheight: '3,5 m' },
   { ...truckParking, maxheight: `6'6"` },
   { ...truckParking, maxweight: '3.5' },
+  { ...truckParking, maxweight: '3500 kg' },
   { highway: 'primary', hgv: 'yes' },
 ])('%j is not a stop', (tags) => {
   expect(getStopDetails(tags)).toBeUndefined();

@@ -25,11 +25,11 @@ function isAffirmative(value: string | undefined): boolean {
   return value !== undefined && !isOneOf(value, ['no', 'none', '0']);
 }
 
-/** Parses "3.5", "3,5 m" and 12'6". Returns NaN for values such as "default" and "none". */
+/** Parses "3,5 m", 12'6" and "3500 kg" into metres or tonnes. Returns NaN for "none" and the like. */
 function parseLimit(value = ''): number {
   const [, feet, inches = 0] = /^(\d+)'\s*(\d+)?/.exec(value) ?? [];
   if (feet) return (Number(feet) * 12 + Number(inches)) * METRES_PER_INCH;
-  return Number.parseFloat(value.replace(',', '.'));
+  return Number.parseFloat(value.replace(',', '.')) / (/kg$/i.test(value) ? 1000 : 1);
 }
 
 /** True if the tags of a site, or of one of its entrances, keep trucks out. */

@@ -1,5 +1,4 @@
 import type { Queryable } from '../database/pool.ts';
-import { HttpError } from '../errors.ts';
 import { formatBoundingBox, formatPoint, getDistanceKm } from '../postal/coordinates.ts';
 import { getOpeningHours } from './opening-hours.ts';
 import { STOP_KINDS, type Poi, type StopQuery, type StopSearchResult } from './schemas.ts';
@@ -61,13 +60,6 @@ export async function searchStops(
   database: Queryable,
   query: StopQuery,
 ): Promise<StopSearchResult> {
-  const eta = new Date(query.eta);
-  // The date-time format admits leap seconds and "+01" offsets, which Date does not.
-  if (Number.isNaN(eta.getTime())) {
-    throw new HttpError(400, 'invalid_request', `eta "${query.eta}" is not a valid time`, {
-      field: 'eta',
-    });
-  }
   const candidates = await findNearestStops(database, query, MAX_CANDIDATE_COUNT);
   const rowsInRadius = candidates
     .map((row) => ({ row, distanceKm: getDistanceKm(query, row) }))
@@ -77,5 +69,5 @@ export async function searchStops(
   const isAreaCovered =
     candidates.length > 0 ||
     (await findNearestStops(database, { ...query, radiusKm: COVERAGE_RADIUS_KM }, 1)).length > 0;
-  return { stops: selectOpenStops(rowsInRadius, eta), isAreaCovered };
+  return { stops: selectOpenStops(rowsInRadius, new Date(query.eta)), isAreaCovered };
 }

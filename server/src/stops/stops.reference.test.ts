@@ -1,7 +1,6 @@
 import { join } from 'node:path';
-import type { FastifyInstance } from 'fastify';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
+import { expect, test } from 'vitest';
+import { setUpApp } from '../../test/suite.ts';
 import { openSource } from '../imports/open-source.ts';
 import { importStops } from './import-stops.ts';
 import { readOsmBlocks } from './osm-elements.ts';
@@ -9,12 +8,7 @@ import { searchStops } from './search-stops.ts';
 
 const dataDirectory = join(process.env.REFERENCE_DATA_DIRECTORY ?? '', 'stops');
 const eta = '2027-01-12T13:00:00Z';
-let app: FastifyInstance;
-
-beforeAll(async () => {
-  app = await createTestApp();
-});
-afterAll(() => app.close());
+const app = await setUpApp();
 
 async function importAndCount(fileName: string) {
   const { sourceName } = await importStops(app.pool, join(dataDirectory, fileName));

@@ -1,6 +1,6 @@
-import type { FastifyInstance } from 'fastify';
-import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
-import { createTestApp, createTestUser, type TestUser } from '../../test/app.ts';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { createTestUser } from '../../test/app.ts';
+import { setUpApp } from '../../test/suite.ts';
 import { replaceStops, type Stop } from './replace-stops.ts';
 import type { StopSearchResult } from './schemas.ts';
 
@@ -9,15 +9,10 @@ const ELVAS = { lat: 38.88, lng: -7.16 };
 const BADAJOZ = { lat: 38.88, lng: -6.97 };
 const TUESDAY_NOON = '2027-01-12T12:00:00+01:00';
 
-let app: FastifyInstance;
-let user: TestUser;
+const app = await setUpApp();
+const user = await createTestUser(app);
 
-beforeAll(async () => {
-  app = await createTestApp();
-  user = await createTestUser(app);
-});
 afterEach(() => vi.unstubAllEnvs());
-afterAll(() => app.close());
 
 async function storeStops(...stops: Partial<Stop>[]): Promise<void> {
   const defaults = { kind: 'restaurant', name: '', ...ZARAGOZA } as const;

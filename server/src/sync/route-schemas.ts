@@ -2,8 +2,6 @@ import { Type } from 'typebox';
 import { DateTime, ErrorBody, createEnum, createObject } from '../schemas.ts';
 import { createRecordRef } from './record-schemas.ts';
 
-export const MAX_RECORD_BYTES = 1_000_000;
-
 export const Shipment = Type.Union([
   createRecordRef('DraftShipment'),
   createRecordRef('IssuedShipment'),
@@ -11,7 +9,6 @@ export const Shipment = Type.Union([
 
 export const Tombstone = Type.Object({ id: Type.String(), updatedAt: DateTime });
 export const DeletionQuery = Type.Object({ updatedAt: DateTime });
-export const NoContent = Type.Null({ description: 'No content' });
 
 const Change = Type.Union([
   Type.Object({ type: createEnum(['shipment']), shipment: Shipment }),

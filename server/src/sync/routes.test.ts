@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import {
-  createShipmentClient,
-  type ChangesPage,
-  type ShipmentClient,
-} from '../../test/shipment-client.ts';
+import { describe, expect, test } from 'vitest';
+import { type ChangesPage } from '../../test/shipment-client.ts';
 import {
   GOODS_LINE,
   ISSUED_AT,
@@ -13,15 +8,11 @@ import {
   createDraft,
   createShipment,
 } from '../../test/shipment-fixtures.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
 import { MAX_PAGE_CHANGES } from './changes.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 function createVehicle() {
   return { kind: 'vehicle', id: randomUUID(), updatedAt: ISSUED_AT, plate: '4821 LKM' };

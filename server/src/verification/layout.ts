@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import type { Language } from '../shipments/labels.ts';
+import type { Language } from '../schemas.ts';
 import { html, type Html } from './html.ts';
 
 // Inline, so that the page shows after one request on a weak signal.

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
-import type { Language } from '../shipments/labels.ts';
+import type { Language } from '../schemas.ts';
 
 export type PublicRequest = FastifyRequest<{ Querystring: { lang?: string } }>;
 

@@ -1,12 +1,11 @@
-import type { Language } from '../shipments/labels.ts';
+import { isSpanishPlate } from '../shared-domain/plates.ts';
+import type { Language } from '../schemas.ts';
 import type { PublicSummary } from '../shipments/public-summary.ts';
 import { html, type Html } from './html.ts';
 import { icons, renderLayout } from './layout.ts';
 import { pageText, type PageText } from './text.ts';
 
 export type LookupFailure = 'notFound' | 'expired';
-
-const SPANISH_PLATE_PATTERN = /^((R )?\d{4} [A-Z]{3}|[A-Z]{1,2}[ -]\d{4}[ -][A-Z]{1,2})$/;
 
 function renderField(label: string, value: Html | string, className = ''): Html {
   return html`<div>
@@ -30,7 +29,7 @@ function renderRoute({ origin, destination }: PublicSummary, text: PageText): Ht
 }
 
 function renderPlate(plate: string, className: string): Html {
-  const countrySign = SPANISH_PLATE_PATTERN.test(plate) ? 'E' : '';
+  const countrySign = isSpanishPlate(plate) ? 'E' : '';
   const band = html`<span class="band" aria-hidden="true">${countrySign}</span>`;
   return html`<span class="chip ${className}">${band}${plate}</span>`;
 }
@@ -69,7 +68,6 @@ function renderLoad(summary: PublicSummary, text: PageText): Html {
     ${renderField(text.loadingTime, summary.loadingTime)}
     ${totalWeightKg > 0 && renderField(text.weight, weight)}
     ${unPanels.length > 0 && renderField(text.dangerousGoods, html`${unPanels}`, 'chips')}
-    ${renderField(text.sender, summary.sender)} ${renderField(text.recipient, summary.recipient)}
     ${observations && renderField(text.observations, observations, 'prose')}
   </dl>`;
 }

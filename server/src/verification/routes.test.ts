@@ -1,6 +1,4 @@
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createTestApp } from '../../test/app.ts';
-import { createShipmentClient, type ShipmentClient } from '../../test/shipment-client.ts';
+import { describe, expect, test } from 'vitest';
 import {
   YEAR,
   appendEvent,
@@ -14,16 +12,12 @@ import {
   createVehicleChange,
   getPdf,
 } from '../../test/shipment-fixtures.ts';
+import { setUpApp, setUpShipmentClient } from '../../test/suite.ts';
 import type { IssuedShipment } from '../shipments/record-schemas.ts';
 import { MAX_FAILED_LOOKUPS_PER_MINUTE } from './routes.ts';
 
-const app = await createTestApp();
-let client: ShipmentClient;
-
-beforeEach(async () => {
-  client = await createShipmentClient(app);
-});
-afterAll(() => app.close());
+const app = await setUpApp();
+const client = await setUpShipmentClient(app);
 
 const UNKNOWN_TOKEN = 'A'.repeat(22);
 const ACCEPT_JSON = { accept: 'application/json' };
@@ -109,6 +103,19 @@ describe('GET /verify/:token', () => {
     const page = await getPage(appendEvent(createShipment(), delivery));
     expect(page).not.toMatch(/Marta|Jordi|Luis|Ferrer|12345678Z|X1234567L|640[.,]75/);
     expect(page).not.toContain(delivery.signature.svgPath.slice(0, 20));
+  });
+
+  test('law 1.18: names neither the sender nor the recipient', async () => {
+    const parties = { sender: createParty('Envases Norte'), recipient: createParty('Ana Vidal') };
+    expect(await getPage(createShipment(parties))).not.toMatch(/Envases Norte|Ana Vidal/);
+  });
+
+  test('law 1.18: masks names and ID numbers in the observations', async () => {
+    const drivers = [{ name: 'Marta Ibáñez Roca', idNumber: '12345678Z' }];
+    const observations = 'Llamar a MARTA IBANEZ, DNI 12.345.678-z, al llegar';
+    expect(await getPage(createShipment({ drivers, observations }))).toContain(
+      'Llamar a [dato personal omitido], DNI [dato personal omitido], al llegar',
+    );
   });
 
   test("case 5: shows users' text complete and escaped", async () => {

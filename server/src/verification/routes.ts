@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import type { FastifyReply } from 'fastify';
+import { formatPdfFileName } from '../shared-domain/documents.ts';
 import { CONTENT_SECURITY_POLICY } from './layout.ts';
 import { getLanguage, prefersJson, type PublicRequest } from './negotiation.ts';
 import { renderDocumentPage, renderFailurePage, type LookupFailure } from './page.ts';
@@ -19,7 +20,6 @@ const FONT_MODULE = '@fontsource-variable/inter/files/inter-latin-wght-normal.wo
 const PUBLIC_HEADERS = {
   'cache-control': 'private, no-cache',
   'content-security-policy': CONTENT_SECURITY_POLICY,
-  'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex',
   vary: 'Accept, Accept-Language',
 };
@@ -76,7 +76,11 @@ export const verificationRoutes: FastifyPluginAsyncTypebox = async (app) => {
     if (!document) return sendNotFound(request, reply);
     if (document.isExpired) return sendFailure(request, reply, 410);
     reply.header('etag', document.etag);
-    return sendPdf(reply, `DeCA ${document.number}.pdf`, document.content);
+    return sendPdf(
+      reply,
+      formatPdfFileName({ kind: 'control', number: document.number }),
+      document.content,
+    );
   });
 
   app.get('/verify/:token', { schema: getVerificationSchema }, async (request, reply) => {

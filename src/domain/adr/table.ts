@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import once from 'lodash/once';
+import uniqueId from 'lodash/uniqueId';
 import type { paths } from '@/api/schema.generated';
-// eslint-disable-next-line import/no-restricted-paths -- The app and the server share this data.
-import { createBundledTable } from '../../../server/src/adr/bundled/table';
+import { createBundledTable } from '../../../server/src/shared-domain/adr-table/table';
 import type { Language } from '../types';
 
 export type AdrTableData = paths['/adr']['get']['responses'][200]['content']['application/json'];
@@ -10,13 +10,15 @@ export type AdrVariant = AdrTableData['variants'][number];
 export type BilingualText = AdrVariant['description'];
 
 export type AdrTable = AdrTableData & {
+  /** Identifies this instance in a cache key. */
+  id: string;
   /** Returns no variants for a UN number that the table lacks. */
   getVariants(unNumber: string): AdrVariant[];
 };
 
 export function indexTable(data: AdrTableData): AdrTable {
   const variantsByUnNumber = groupBy(data.variants, (variant) => variant.unNumber);
-  return { ...data, getVariants: (unNumber) => variantsByUnNumber[unNumber] ?? [] };
+  return { ...data, id: uniqueId(), getVariants: (unNumber) => variantsByUnNumber[unNumber] ?? [] };
 }
 
 export const getBundledTable = once(() => indexTable(createBundledTable()));

@@ -1,8 +1,7 @@
 import cloneDeepWith from 'lodash/cloneDeepWith';
+import { MAX_TEXT_LENGTH } from '../limits';
 import { cleanText } from '../text';
 import type { DraftShipment } from '../types';
-
-const MAX_TEXT_LENGTH = 2000;
 
 /** The server refuses NUL, unpaired surrogates and texts over MAX_TEXT_LENGTH. */
 function toStorableText(text: string): string {

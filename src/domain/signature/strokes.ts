@@ -1,4 +1,5 @@
 import round from 'lodash/round';
+import { MAX_SIGNATURE_PATH_LENGTH } from '../limits';
 
 export type Point = { x: number; y: number };
 export type Stroke = readonly Point[];
@@ -9,7 +10,6 @@ export const SIGNATURE_SIZE: Size = { width: 600, height: 200 };
 /** Bounds the path's length, since thinning keeps both ends of every stroke. */
 export const MAX_STROKE_COUNT = 400;
 
-const MAX_PATH_LENGTH = 30_000;
 const MIN_INK_LENGTH = 40;
 const MARGIN = 8;
 const MAX_ENLARGEMENT = 2;
@@ -99,6 +99,6 @@ export function toSignaturePath(strokes: readonly Stroke[]): string {
     const path = fittedStrokes
       .map((stroke) => toStrokePath(thinStroke(stroke, minDistance), 0))
       .join('');
-    if (path.length <= MAX_PATH_LENGTH) return path;
+    if (path.length <= MAX_SIGNATURE_PATH_LENGTH) return path;
   }
 }

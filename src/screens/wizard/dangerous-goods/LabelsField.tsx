@@ -11,10 +11,9 @@ import { HStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useColors } from '@/contexts/settings';
+import { MAX_HAZARD_LABELS } from '@/domain/limits';
 import { radius, spacing } from '@/theme';
 import type { AdrFieldsProps } from './adr-fields-props';
-
-const MAX_LABEL_COUNT = 4;
 
 export function LabelsField({ adr: { labels }, errors, onChange }: AdrFieldsProps) {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ export function LabelsField({ adr: { labels }, errors, onChange }: AdrFieldsProp
 
   function renderLabel(label: string) {
     const isChecked = labels.includes(label);
-    const isDisabled = !isChecked && labels.length === MAX_LABEL_COUNT;
+    const isDisabled = !isChecked && labels.length === MAX_HAZARD_LABELS;
     return (
       <Touchable
         key={label}

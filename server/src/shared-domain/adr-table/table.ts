@@ -1,5 +1,3 @@
-// The app bundles this directory too, so it imports nothing else but types.
-import type { AdrTable } from '../schemas.ts';
 import { corrosives } from './corrosives.ts';
 import { explosives } from './explosives.ts';
 import { flammableLiquids } from './flammable-liquids.ts';
@@ -13,7 +11,7 @@ import { toxicAndRadioactive } from './toxic-and-radioactive.ts';
 export const BUNDLED_EDITION = '2025';
 
 /** The goods most carried by road, and every entry whose carriage is prohibited. Model-written. */
-export function createBundledTable(): AdrTable {
+export function createBundledTable() {
   const variants = [
     explosives,
     gases,

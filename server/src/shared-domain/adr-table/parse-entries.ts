@@ -1,7 +1,7 @@
-import type { AdrVariant, BilingualText } from '../schemas.ts';
+type BilingualText = { es: string; en: string };
+type EntryHeading = { unNumber: string; names: BilingualText[]; keywords: string };
 
-type EntryHeading = Pick<AdrVariant, 'unNumber' | 'names' | 'keywords'>;
-
+const UNREGULATED_STATUSES = ['prohibited', 'notSubject'] as const;
 const PACKING_GROUPS = ['', 'I', 'II', 'III'] as const;
 
 function parseBilingualText(text = ''): BilingualText {
@@ -9,11 +9,11 @@ function parseBilingualText(text = ''): BilingualText {
   return { es, en };
 }
 
-function parseVariant(heading: EntryHeading, line: string): AdrVariant {
+function parseVariant(heading: EntryHeading, line: string) {
   const [columnText = '', description] = line.split(' | ');
   const columns = columnText.split(/ +/).map((column) => (column === '_' ? '' : column));
   const [hazardClass = '', classificationCode = '', ...rest] = columns;
-  const status = rest[0] === 'prohibited' || rest[0] === 'notSubject' ? rest[0] : 'regulated';
+  const status = UNREGULATED_STATUSES.find((value) => value === rest[0]) ?? ('regulated' as const);
   const [group = '', labels = '', tunnelCode = '', transportCategory = '', ...provisions] =
     status === 'regulated' ? rest : [];
   const packingGroup = PACKING_GROUPS.find((value) => value === group);
@@ -45,8 +45,8 @@ function parseVariant(heading: EntryHeading, line: string): AdrVariant {
  *
  * The last line repeats for each variant. `prohibited` or `notSubject` can follow its code.
  */
-export function parseEntries(text: string): AdrVariant[] {
-  const variants: AdrVariant[] = [];
+export function parseEntries(text: string) {
+  const variants: ReturnType<typeof parseVariant>[] = [];
   let heading: EntryHeading = { unNumber: '', names: [], keywords: '' };
   for (const line of text.trim().split(/\s*\n\s*/)) {
     const firstWord = line.slice(0, line.indexOf(' '));

@@ -1,0 +1,1 @@
+export { PACKAGING_TYPES } from '../../server/src/shared-domain/goods';

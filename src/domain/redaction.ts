@@ -1,0 +1,1 @@
+export { createRedactor } from '../../server/src/shared-domain/redaction';
