@@ -2,14 +2,11 @@ import type { DraftAdr } from '@/domain/adr/draft';
 import { applySelection, changeUnNumber, listSelections } from '@/domain/adr/selection';
 import { getBundledTable, type AdrTableData, type AdrVariant } from '@/domain/adr/table';
 import { createGoodsLine } from '@/domain/draft/create-draft';
-import { duplicateShipment } from '@/domain/draft/duplicate';
 import { STEPS } from '@/domain/draft/types';
 import type { DraftGoodsLine, DraftShipment } from '@/domain/types';
-import { SAMPLE_NOW } from './sample-time';
-import { samples } from './samples';
+import { createSampleDraft } from './sample-draft';
 
 const LINE_ID = '00000000-0000-4000-8000-000000000a01';
-const DRAFT_ID = '00000000-0000-4000-8000-000000000a02';
 
 type LineChanges = Partial<Omit<DraftGoodsLine, 'adr'>> & { adr?: Partial<DraftAdr> };
 
@@ -42,15 +39,7 @@ export function createCargoDraft(
   goods = [createTypedLine('')],
   changes: Partial<DraftShipment> = {},
 ): DraftShipment {
-  const fleet = { vehicles: [], trailers: [], drivers: [], accountDefaults: {}, phoneDefaults: {} };
-  const context = {
-    fleet,
-    now: new Date(SAMPLE_NOW),
-    timeZone: 'Europe/Madrid',
-    language: 'en',
-  } as const;
-  const draft = duplicateShipment(samples.national, context, () => DRAFT_ID);
-  return { ...draft, draftStep: STEPS.cargo, goods, ...changes };
+  return createSampleDraft({ draftStep: STEPS.cargo, goods, ...changes });
 }
 
 /** An entry that the bundled table lacks. Like most imported ones, it has no Spanish name. */

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { duplicateShipment } from '@/domain/draft/duplicate';
+import { getBundledTable } from '@/domain/adr/table';
+import { toDraft } from '@/domain/draft/duplicate';
+import { addSignature } from '@/domain/draft/signatures';
 import type { DraftContext } from '@/domain/draft/types';
 import type { DraftShipment, Fleet, IssuedShipment } from '@/domain/types';
 import { SAMPLE_NOW } from './sample-time';
@@ -16,6 +18,7 @@ const fleet: Fleet = {
 };
 
 export const sampleContext: DraftContext = {
+  adrTable: getBundledTable(),
   fleet,
   language: 'en',
   now: new Date(SAMPLE_NOW),
@@ -28,12 +31,19 @@ export function createSampleDraft(
   shipment: IssuedShipment = samples.national,
 ): DraftShipment {
   // Without group separators the numbers read the same in both languages.
-  const draft = duplicateShipment(shipment, sampleContext, randomUUID);
+  const draft = toDraft(shipment, sampleContext, randomUUID);
   const goods = draft.goods.map((line) => ({
     ...line,
     weightKg: line.weightKg.replaceAll(',', ''),
-    adr: { ...line.adr, fillingDegreePercent: line.packagingType === 'tank' ? '92' : '' },
     otherQuantity: { ...line.otherQuantity, amount: line.otherQuantity.amount.replaceAll(',', '') },
   }));
   return { ...draft, goods, ...overrides };
+}
+
+/** Returns the draft of the national sample with both signatures, given on the sample fleet. */
+export function createSignedDraft(): DraftShipment {
+  return samples.national.signatures.reduce(
+    (draft, signature) => addSignature(draft, signature, sampleContext),
+    createSampleDraft(),
+  );
 }

@@ -207,13 +207,9 @@ const DraftParty = createObject({ name: Text, taxId: Text, address: DraftPlace }
 const DraftAdr = createObject({
   ...AdrDetails.properties,
   fillingDegreePercent: Text,
-  /** table: copied from a variant of the ADR table. manual: typed. none: not chosen yet. */
-  source: createEnum(['none', 'table', 'manual']),
   hazardClass: Text,
   packingGroup: createEnum(['', 'I', 'II', 'III']),
   technicalName: Text,
-  needsChemicalName: Type.Boolean(),
-  isProhibited: Type.Boolean(),
 });
 
 const DraftGoodsLine = createObject({
@@ -228,6 +224,14 @@ const DraftGoodsLine = createObject({
   statisticalNumber: Text,
   unNumber: Text,
   adr: DraftAdr,
+});
+
+/** The values that a document takes from the fleet. */
+const FleetValues = createObject({
+  carrier: IssuedShipment.properties.carrier,
+  vehiclePlate: IssuedShipment.properties.vehiclePlate,
+  trailerPlate: IssuedShipment.properties.trailerPlate,
+  drivers: IssuedShipment.properties.drivers,
 });
 
 /** The wizard's values as typed: numbers are still text and any text can be empty. */
@@ -267,6 +271,8 @@ export const DraftShipment = createObject({
   carrierReservations: Text,
   cmr: CmrDetails,
   signatures: Type.Array(Signature, { maxItems: 2 }),
+  /** The fleet's values when `signatures` were given. */
+  signedFleetValues: Type.Optional(FleetValues),
   correctsShipmentId: Type.Optional(Uuid),
 });
 

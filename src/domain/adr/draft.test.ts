@@ -1,10 +1,16 @@
 import { createChosenLine, createTypedLine } from '@dev/adr-fixtures';
 import { toGoodsLine } from '../draft/content';
 import type { DraftGoodsLine } from '../types';
-import { getAdrErrors, toAdrValues, toDraftAdr, type DraftAdr } from './draft';
+import { toAdrValues, toDraftAdr, type DraftAdr } from './draft';
+import { getBundledTable } from './table';
+import { getAdrErrors } from './validation';
+
+const context = { adrTable: getBundledTable(), language: 'es', scope: 'national' } as const;
 
 function getErrorCodes(line: DraftGoodsLine, scope: 'national' | 'international' = 'national') {
-  return Object.values(getAdrErrors(line, 'es', scope)).map((key) => key.split('.').at(-1));
+  return Object.values(getAdrErrors(line, { ...context, scope })).map((key) =>
+    key.split('.').at(-1),
+  );
 }
 
 function createManualLine(adr: Partial<DraftAdr>) {
@@ -18,7 +24,7 @@ test('an ordinary line has no ADR errors or values', () => {
 });
 
 test.each(['120', '12034'])('case 21: %s gets the format message', (text) => {
-  expect(getAdrErrors(createTypedLine(text), 'es', 'national')).toEqual({
+  expect(getAdrErrors(createTypedLine(text), context)).toEqual({
     unNumber: 'dangerousGoods.errors.unNumberFormat',
   });
 });
@@ -45,6 +51,20 @@ test('case 22: UN 1965 has no packing group', () => {
 
 test('law 4.10, case 22: UN 2186 cannot be issued', () => {
   expect(getErrorCodes(createTypedLine('2186'))).toEqual(['prohibited']);
+});
+
+test.each([
+  ['law 4.10', 'UN2186', ['prohibited']],
+  ['law 4.4', 'UN1090', ['mismatch']],
+  ['not subject to ADR', 'UN1910', ['notSubject']],
+])('%s: values typed before the table had %s give %j', (_name, unNumber, expectedCodes) => {
+  expect(getErrorCodes({ ...createManualLine({}), unNumber })).toEqual(expectedCodes);
+});
+
+test('law 4.3: a copied line without the chemical name that the table requires is refused', () => {
+  const line = createChosenLine('UN1993');
+  const adr = toDraftAdr(toGoodsLine(line, 'national', 'es'));
+  expect(getErrorCodes({ ...line, adr })).toEqual(['chemicalNameRequired']);
 });
 
 test('law 4.5: an issued line keeps its packages, weight and litres', () => {

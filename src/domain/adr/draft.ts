@@ -1,35 +1,16 @@
 import { getNumberValue } from '../number-parse';
 import { cleanText } from '../text';
-import type { DraftGoodsLine, GoodsLine, IssuedShipment, Language } from '../types';
+import type { DraftGoodsLine, GoodsLine, Language } from '../types';
 import { getExemptionPoints, type ExemptionPoints, type ExemptionRefusal } from './exemption';
 import type { AdrValues } from './line';
 import { parseUnNumber } from './un-number';
 
 export type DraftAdr = DraftGoodsLine['adr'];
-type Scope = IssuedShipment['scope'];
 
-type AdrErrorCode =
-  | 'unNumberFormat'
-  | 'prohibited'
-  | 'variantRequired'
-  | 'technicalNameRequired'
-  | 'englishNameRequired'
-  | 'chemicalNameRequired'
-  | 'hazardClassRequired'
-  | 'explosiveCodeRequired'
-  | 'primaryLabelMismatch'
-  | 'tunnelCodeRequired'
-  | 'fillingDegreeRequired'
-  | 'fillingDegreeRange';
-
-export type AdrErrorKey = `dangerousGoods.errors.${AdrErrorCode}`;
 export type ExemptionErrorKey = `dangerousGoods.exemption.refusals.${ExemptionRefusal}`;
-
-const EXPLOSIVE_CODE_PATTERN = /^1\.[1-6][A-HJKLNS]$/;
 
 export function createEmptyAdr(): DraftAdr {
   return {
-    source: 'none',
     hazardClass: '',
     packingGroup: '',
     technicalName: '',
@@ -39,8 +20,6 @@ export function createEmptyAdr(): DraftAdr {
     tunnelCode: '',
     transportCategory: '',
     specialProvision640: '',
-    needsChemicalName: false,
-    isProhibited: false,
     chemicalName: '',
     fillingDegreePercent: '',
     isWaste: false,
@@ -50,18 +29,23 @@ export function createEmptyAdr(): DraftAdr {
   };
 }
 
+/** Every entry has a class, whether it was chosen from the table or typed. */
+export function isEntryChosen(adr: DraftAdr): boolean {
+  return adr.hazardClass !== '';
+}
+
 function cleanSingleLine(text: string): string {
   return cleanText(text.replace(/\s+/g, ' '));
 }
 
 /** The printed line adds the brackets, so a pair typed around the whole name is dropped. */
-function cleanChemicalName(text: string): string {
+export function cleanChemicalName(text: string): string {
   return cleanSingleLine(text)
     .replace(/^\(([^()]*)\)$/, '$1')
     .trim();
 }
 
-function cleanClassificationCode(text: string): string {
+export function cleanClassificationCode(text: string): string {
   return cleanText(text).replace(/\s/g, '').replace(',', '.').toUpperCase();
 }
 
@@ -69,69 +53,10 @@ export function hasFillingDegree({ packagingType, adr }: DraftGoodsLine): boolea
   return packagingType === 'tank' && !adr.isEmptyUncleaned;
 }
 
-function getFillingDegree(line: DraftGoodsLine, language: Language): number | undefined {
+export function getFillingDegree(line: DraftGoodsLine, language: Language): number | undefined {
   if (!hasFillingDegree(line)) return undefined;
   const percent = getNumberValue(line.adr.fillingDegreePercent, language);
   return percent !== undefined && percent <= 100 ? percent : undefined;
-}
-
-function getFillingDegreeError(line: DraftGoodsLine, language: Language): AdrErrorCode | false {
-  if (!hasFillingDegree(line)) return false;
-  if (!cleanText(line.adr.fillingDegreePercent)) {
-    // Gases are filled by mass or by pressure, not to a percentage.
-    return line.adr.hazardClass !== '2' && 'fillingDegreeRequired';
-  }
-  return getFillingDegree(line, language) === undefined && 'fillingDegreeRange';
-}
-
-function hasPrimaryLabel({ hazardClass, labels: [label] }: DraftAdr): boolean {
-  // Without labels the line prints the class, and "2" does not tell which kind of gas it is.
-  return label === undefined ? hazardClass !== '2' : label.startsWith(hazardClass);
-}
-
-function getErrorCodes(
-  line: DraftGoodsLine,
-  language: Language,
-  scope: Scope,
-): Record<string, AdrErrorCode | false> {
-  const { adr } = line;
-  if (!cleanText(line.unNumber)) return {};
-  if (!parseUnNumber(line.unNumber)) return { unNumber: 'unNumberFormat' };
-  if (adr.isProhibited) return { 'adr.source': 'prohibited' };
-  if (adr.source === 'none') return { 'adr.source': 'variantRequired' };
-
-  const isManual = adr.source === 'manual';
-  return {
-    'adr.technicalName': !cleanText(adr.technicalName) && 'technicalNameRequired',
-    'adr.englishName':
-      scope === 'international' && !cleanText(adr.englishName) && 'englishNameRequired',
-    'adr.hazardClass': !adr.hazardClass && 'hazardClassRequired',
-    'adr.classificationCode':
-      adr.hazardClass === '1' &&
-      !EXPLOSIVE_CODE_PATTERN.test(cleanClassificationCode(adr.classificationCode)) &&
-      'explosiveCodeRequired',
-    'adr.labels': isManual && !hasPrimaryLabel(adr) && 'primaryLabelMismatch',
-    'adr.tunnelCode': isManual && !adr.tunnelCode && 'tunnelCodeRequired',
-    'adr.chemicalName':
-      adr.needsChemicalName && !cleanChemicalName(adr.chemicalName) && 'chemicalNameRequired',
-    'adr.fillingDegreePercent': getFillingDegreeError(line, language),
-  };
-}
-
-/**
- * Maps each invalid field's path within `line` to a translation key, in the order of the form.
- * `adr.source` stands for the choice of table entry.
- */
-export function getAdrErrors(
-  line: DraftGoodsLine,
-  language: Language,
-  scope: Scope,
-): Record<string, AdrErrorKey> {
-  const errors: Record<string, AdrErrorKey> = {};
-  for (const [path, code] of Object.entries(getErrorCodes(line, language, scope))) {
-    if (code) errors[path] = `dangerousGoods.errors.${code}`;
-  }
-  return errors;
 }
 
 export function toAdrValues(line: DraftGoodsLine, language: Language): AdrValues {
@@ -165,13 +90,10 @@ export function toDraftAdr(line: GoodsLine): DraftAdr {
   if (!line.adr) return createEmptyAdr();
   return {
     ...line.adr,
-    source: 'table',
     hazardClass: line.hazardClass ?? '',
     packingGroup: line.packingGroup ?? '',
     technicalName: line.technicalName ?? '',
     fillingDegreePercent: line.adr.fillingDegreePercent?.toString() ?? '',
-    needsChemicalName: line.adr.chemicalName !== '',
-    isProhibited: false,
   };
 }
 

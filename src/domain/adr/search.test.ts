@@ -1,8 +1,8 @@
 import { createImportedTable } from '@dev/adr-fixtures';
-import { createAdrSearch } from './search';
-import { indexTable } from './table';
+import { createSearchItems, searchEntries } from './search';
 
-const searchTable = createAdrSearch(indexTable(createImportedTable()));
+const searchItems = createSearchItems(createImportedTable().variants);
+const searchTable = (query: string) => searchEntries(searchItems, query);
 const findUnNumbers = (query: string) => searchTable(query).map(({ unNumber }) => unNumber);
 
 test.each([

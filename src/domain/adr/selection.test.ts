@@ -1,5 +1,5 @@
 import { createChosenLine, createTypedLine } from '@dev/adr-fixtures';
-import { createEmptyAdr } from './draft';
+import { createEmptyAdr, isEntryChosen } from './draft';
 import { applySelection, changeUnNumber, findSelections, listSelections } from './selection';
 import { getBundledTable } from './table';
 
@@ -13,7 +13,7 @@ test('law 4.4: typing a number fills values only where the table leaves no choic
   const guessedNumbers = table.variants
     .map(({ unNumber }) => unNumber)
     .filter((unNumber) => listSelections(table.getVariants(unNumber)).length > 1)
-    .filter((unNumber) => createTypedLine(unNumber).adr.source !== 'none');
+    .filter((unNumber) => isEntryChosen(createTypedLine(unNumber).adr));
   expect(guessedNumbers).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import type { DraftGoodsLine } from '../types';
-import { createEmptyAdr, type DraftAdr } from './draft';
+import { createEmptyAdr, isEntryChosen, type DraftAdr } from './draft';
 import type { AdrTable, AdrVariant, BilingualText } from './table';
 import { formatUnNumber, parseUnNumber } from './un-number';
 
@@ -27,12 +27,9 @@ function selectVariant(adr: DraftAdr, { variant, name }: AdrSelection): DraftAdr
   return {
     ...adr,
     ...pick(variant, VARIANT_FIELDS),
-    source: 'table',
     technicalName: name.es,
     englishName: name.en,
-    needsChemicalName: variant.needsChemicalName,
     chemicalName: variant.needsChemicalName ? adr.chemicalName : '',
-    isProhibited: variant.status === 'prohibited',
   };
 }
 
@@ -49,9 +46,7 @@ export function changeUnNumber(
   if (!unNumber) return clearedLine;
   const selections = listSelections(table.getVariants(unNumber));
   const [selection] = selections;
-  if (!selection) return { ...clearedLine, adr: { ...clearedLine.adr, source: 'manual' } };
-  const isProhibited = selections.every(({ variant }) => variant.status === 'prohibited');
-  return selections.length === 1 || isProhibited
+  return selection && selections.length === 1
     ? { ...clearedLine, adr: selectVariant(clearedLine.adr, selection) }
     : clearedLine;
 }
@@ -64,16 +59,14 @@ export function applySelection(line: DraftGoodsLine, selection: AdrSelection): D
 }
 
 /**
- * Returns the selections that have the values in `adr`. There are none if the values were typed or
- * come from another edition, and several if variants differ only in their description.
+ * Returns the selections that have the values in `adr`. There are several if variants differ only
+ * in their description.
  */
 export function findSelections(adr: DraftAdr, variants: AdrVariant[]): AdrSelection[] {
-  if (adr.source !== 'table') return [];
   return listSelections(variants).filter(
     ({ variant, name }) =>
       (name.es === '' || name.es === adr.technicalName) &&
       (name.en === '' || name.en === adr.englishName) &&
-      adr.isProhibited === (variant.status === 'prohibited') &&
       VARIANT_FIELDS.every(
         (field) =>
           isEqual(variant[field], adr[field]) ||
@@ -81,4 +74,33 @@ export function findSelections(adr: DraftAdr, variants: AdrVariant[]): AdrSelect
           (field === 'classificationCode' && variant[field] === ''),
       ),
   );
+}
+
+export type EntryMatch = {
+  /** unlisted: the table lacks the UN number. mismatch: no variant has the line's values. */
+  status: AdrVariant['status'] | 'unlisted' | 'variantRequired' | 'mismatch';
+  selections: AdrSelection[];
+  needsChemicalName: boolean;
+};
+
+function getEntryStatus(
+  adr: DraftAdr,
+  variants: AdrVariant[],
+  selections: AdrSelection[],
+): EntryMatch['status'] {
+  if (variants.length === 0) return 'unlisted';
+  if (variants.every(({ status }) => status === 'notSubject')) return 'notSubject';
+  if (variants.every(({ status }) => status === 'prohibited')) return 'prohibited';
+  if (!isEntryChosen(adr)) return 'variantRequired';
+  return selections[0]?.variant.status ?? 'mismatch';
+}
+
+/** Checks `adr`, whether chosen, typed or copied, against the `variants` of its UN number. */
+export function matchEntry(adr: DraftAdr, variants: AdrVariant[]): EntryMatch {
+  const selections = findSelections(adr, variants);
+  return {
+    status: getEntryStatus(adr, variants, selections),
+    selections,
+    needsChemicalName: selections.some(({ variant }) => variant.needsChemicalName),
+  };
 }

@@ -35,7 +35,10 @@ function findOnlyId(records: readonly { id: string }[]): string | undefined {
   return records.length === 1 ? records[0]?.id : undefined;
 }
 
-export function createDraft(context: DraftContext, createId: () => string): DraftShipment {
+export function createDraft(
+  context: Pick<DraftContext, 'fleet' | 'now' | 'timeZone'>,
+  createId: () => string,
+): DraftShipment {
   const { fleet, now } = context;
   const driverId = getDefaultId(fleet, 'driver') ?? findOnlyId(fleet.drivers);
   return {

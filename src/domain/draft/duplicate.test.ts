@@ -9,6 +9,8 @@ const getContextAt = (now: string) => ({ ...sampleContext, now: new Date(now) })
 const duplicateAt = (shipment: IssuedShipment, now: string) =>
   duplicateShipment(shipment, getContextAt(now), randomUUID);
 
+const markedGoods = samples.national.goods.map((line) => ({ ...line, marks: 'Lote 7' }));
+
 describe('duplicateShipment', () => {
   it('moves the loading to today, and the departure and delivery by as many days', () => {
     expect(duplicateAt(samples.national, '2027-01-25T05:00:00Z')).toMatchObject({
@@ -24,10 +26,19 @@ describe('duplicateShipment', () => {
     );
   });
 
+  it('loads now when the time of day has passed', () => {
+    expect(duplicateAt(samples.national, '2027-01-25T15:02:00Z')).toMatchObject({
+      loadingAt: '2027-01-25T15:00:00.000Z',
+      departureAt: '2027-01-25T15:30:00.000Z',
+      expectedDeliveryDate: '2027-01-26',
+    });
+  });
+
   it('does not carry over what belongs to one trip', () => {
     const { cmr } = createSampleDraft({}, samples.international);
     const shipment = {
       ...samples.international,
+      goods: markedGoods,
       carrierReservations: 'Dos palés mojados',
       cmr: { ...cmr, attachedDocuments: 'Factura 81', cashOnDelivery: '900 €' },
       correctsShipmentId: samples.national.id,
@@ -37,6 +48,7 @@ describe('duplicateShipment', () => {
 
     expect(draft).toMatchObject({
       signatures: [],
+      goods: [{ marks: '' }],
       carrierReservations: '',
       cmr: { attachedDocuments: '', cashOnDelivery: '' },
     });
@@ -53,11 +65,16 @@ describe('duplicateShipment', () => {
 });
 
 describe('createCorrection', () => {
-  it('names the original and keeps its reservations', () => {
-    const shipment = { ...samples.national, carrierReservations: 'Dos palés mojados' };
+  it('names the original and keeps its marks and reservations', () => {
+    const shipment = {
+      ...samples.national,
+      goods: markedGoods,
+      carrierReservations: 'Dos palés mojados',
+    };
 
     expect(createCorrection(shipment, sampleContext, randomUUID)).toMatchObject({
       correctsShipmentId: shipment.id,
+      goods: [{ marks: 'Lote 7' }],
       carrierReservations: 'Dos palés mojados',
       signatures: [],
     });
@@ -73,6 +90,19 @@ describe('createCorrection', () => {
     expect(draft.loadingAt).toBe(samples.national.loadingAt);
   });
 
+  it.each([
+    ['keeps a delivery date that is still valid', '2027-01-11'],
+    ['moves a delivery date that has passed to today', '2027-01-13'],
+  ])('on a later day, loads now and %s', (_name, date) => {
+    const now = `${date}T07:00:00.000Z`;
+
+    expect(createCorrection(samples.national, getContextAt(now), randomUUID)).toMatchObject({
+      loadingAt: now,
+      departureAt: now,
+      expectedDeliveryDate: date,
+    });
+  });
+
   it('uses the vehicle that took over on the road', () => {
     const draft = createCorrection(samples.vehicleChanged, sampleContext, randomUUID);
 
@@ -81,6 +111,13 @@ describe('createCorrection', () => {
 });
 
 describe('toReturnTrip', () => {
+  it('drops the instructions of the former sender', () => {
+    const draft = createSampleDraft({}, samples.international);
+    const cmr = { ...draft.cmr, senderInstructions: 'Despacho en La Jonquera' };
+
+    expect(toReturnTrip({ ...draft, cmr }).cmr.senderInstructions).toBe('');
+  });
+
   it('swaps the ends of the route, and the same company still hires the carrier', () => {
     const { origin, destination, sender, recipient, contractualShipper } = samples.national;
 

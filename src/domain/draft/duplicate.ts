@@ -6,7 +6,7 @@ import { formatNumberInput } from '../number-parse';
 import type { DraftGoodsLine, DraftShipment, GoodsLine, IssuedShipment, Language } from '../types';
 import { createDraft, EMPTY_CMR } from './create-draft';
 import { toDraftParty } from './parties';
-import { isBeforeToday, moveScheduleToToday } from './schedule';
+import { correctSchedule, repeatSchedule } from './schedule';
 import { STEPS, type DraftContext } from './types';
 
 export function toDraftGoodsLine(line: GoodsLine, id: string, language: Language): DraftGoodsLine {
@@ -35,8 +35,8 @@ function findShipperRole(shipment: IssuedShipment) {
   return roles.find((role) => isEqual(shipment[role], shipment.contractualShipper)) ?? 'other';
 }
 
-/** Copies a shipment to today, without what belongs to its one trip. */
-export function duplicateShipment(
+/** Returns an unsigned draft at the last step with every other value of `shipment`. */
+export function toDraft(
   shipment: IssuedShipment,
   context: DraftContext,
   createId: () => string,
@@ -50,7 +50,7 @@ export function duplicateShipment(
     scope: shipment.scope,
     origin: shipment.origin,
     destination: shipment.destination,
-    ...moveScheduleToToday(shipment, context),
+    ...correctSchedule(shipment, context),
     vehicleId: shipment.vehicleId,
     trailerId: shipment.trailerId ?? null,
     driverIds: shipment.driverIds,
@@ -68,23 +68,40 @@ export function duplicateShipment(
         ? { ...price, amountEur: formatNumberInput(price.amountEur, context.language) }
         : draft.price,
     observations: shipment.observations ?? '',
-    cmr: { ...EMPTY_CMR, ...shipment.cmr, attachedDocuments: '', cashOnDelivery: '' },
+    carrierReservations: shipment.carrierReservations ?? '',
+    cmr: shipment.cmr ?? EMPTY_CMR,
   };
 }
 
-/** A correction is the same trip: it keeps the reservations, a future date and a changed vehicle. */
+/**
+ * Copies a shipment to today, without what belongs to its one trip. Quantities are kept, because
+ * the summary shows them for editing.
+ */
+export function duplicateShipment(
+  shipment: IssuedShipment,
+  context: DraftContext,
+  createId: () => string,
+): DraftShipment {
+  const draft = toDraft(shipment, context, createId);
+  return {
+    ...draft,
+    ...repeatSchedule(shipment, context),
+    goods: draft.goods.map((line) => ({ ...line, marks: '' })),
+    carrierReservations: '',
+    cmr: { ...draft.cmr, attachedDocuments: '', cashOnDelivery: '' },
+  };
+}
+
+/** A correction is the same trip: it keeps every value that it can, and a changed vehicle. */
 export function createCorrection(
   shipment: IssuedShipment,
   context: DraftContext,
   createId: () => string,
 ): DraftShipment {
-  const duplicate = duplicateShipment(shipment, context, createId);
   const { vehicles, trailers } = context.fleet;
   const { vehiclePlate, trailerPlate } = getCurrentPlates(shipment);
-  const { loadingAt, departureAt, expectedDeliveryDate } = shipment;
   return {
-    ...duplicate,
-    ...(!isBeforeToday(loadingAt, context) && { loadingAt, departureAt, expectedDeliveryDate }),
+    ...toDraft(shipment, context, createId),
     ...(vehiclePlate !== shipment.vehiclePlate && {
       vehicleId: vehicles.find(({ plate }) => plate === vehiclePlate)?.id ?? '',
     }),
@@ -93,10 +110,13 @@ export function createCorrection(
         ? (trailers.find(({ plate }) => plate === trailerPlate)?.id ?? '')
         : null,
     }),
-    carrierReservations: shipment.carrierReservations ?? '',
-    cmr: shipment.cmr ?? EMPTY_CMR,
     correctsShipmentId: shipment.id,
   };
+}
+
+/** Returns the number of the correction that cancelled `shipment`. */
+export function getReplacementNumber({ events }: IssuedShipment): string | undefined {
+  return events.find((event) => event.type === 'cancelled')?.replacedByNumber;
 }
 
 function swapRole<Role extends string>(role: Role): Role | 'sender' | 'recipient' {
@@ -104,7 +124,7 @@ function swapRole<Role extends string>(role: Role): Role | 'sender' | 'recipient
   return role === 'recipient' ? 'sender' : role;
 }
 
-/** Swaps the ends of the route. The same company still hires and pays. */
+/** Swaps the ends of the route. The same company still hires and pays, but the sender is another. */
 export function toReturnTrip(draft: DraftShipment): DraftShipment {
   return {
     ...draft,
@@ -114,5 +134,6 @@ export function toReturnTrip(draft: DraftShipment): DraftShipment {
     recipient: draft.sender,
     contractualShipperRole: swapRole(draft.contractualShipperRole),
     price: { ...draft.price, payer: swapRole(draft.price.payer) },
+    cmr: { ...draft.cmr, senderInstructions: '' },
   };
 }

@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 import { mixed, object, string, ValidationError, type Schema } from 'yup';
-import type { AdrErrorKey, ExemptionErrorKey } from '../adr/draft';
+import type { ExemptionErrorKey } from '../adr/draft';
+import type { AdrErrorKey } from '../adr/validation';
 import { formatTaxId, isValidTaxId } from '../identifiers';
 import { parseNumber } from '../number-parse';
 import { cleanText } from '../text';
@@ -17,7 +18,7 @@ export type ErrorCode =
   | 'loadingInPast'
   | 'departureBeforeLoading'
   | 'deliveryBeforeDeparture'
-  | 'scopeCrossesBorder'
+  | `scope${'CrossesBorder' | 'WithinCountry'}`
   | 'driverRepeated'
   | 'carrierRequired'
   | 'tooMuchText';

@@ -60,12 +60,16 @@ export function crossesBorder(draft: Pick<DraftShipment, PlaceRole>): boolean {
   return draft.origin.countryCode !== draft.destination.countryCode;
 }
 
-/** Sets the origin or the destination. Different countries make the scope international. */
+/**
+ * Sets the origin or the destination. The scope follows the countries, except that a route that
+ * has not crossed a border yet keeps its scope: the user may be about to choose the other country.
+ */
 export function setRoutePlace(
   draft: DraftShipment,
   role: PlaceRole,
   place: DraftPlace,
 ): DraftShipment {
   const updatedDraft = { ...draft, [role]: place };
-  return crossesBorder(updatedDraft) ? { ...updatedDraft, scope: 'international' } : updatedDraft;
+  if (crossesBorder(updatedDraft)) return { ...updatedDraft, scope: 'international' };
+  return crossesBorder(draft) ? { ...updatedDraft, scope: 'national' } : updatedDraft;
 }

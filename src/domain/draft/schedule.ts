@@ -42,7 +42,7 @@ export function createSchedule({ now, timeZone }: ZonedTime): Schedule {
 }
 
 /** Moves the loading to today, and the departure and delivery by the same number of days. */
-export function moveScheduleToToday(schedule: Schedule, { now, timeZone }: ZonedTime): Schedule {
+function moveScheduleToToday(schedule: Schedule, { now, timeZone }: ZonedTime): Schedule {
   const dayCount = countDaysBetween(
     getCalendarDate(schedule.loadingAt, timeZone),
     getCalendarDate(now, timeZone),
@@ -73,5 +73,31 @@ export function moveLoading(schedule: Schedule, loading: Date, timeZone: string)
   return {
     ...moveDeparture(schedule, new Date(loading.getTime() + durationMs), timeZone),
     loadingAt: loading.toISOString(),
+  };
+}
+
+/** A repeat loads today at the same time of day, or now if that time has passed. */
+export function repeatSchedule(schedule: Schedule, time: ZonedTime): Schedule {
+  const movedSchedule = moveScheduleToToday(schedule, time);
+  const earliestLoading = new Date(createSchedule(time).loadingAt);
+  return new Date(movedSchedule.loadingAt) < earliestLoading
+    ? moveLoading(movedSchedule, earliestLoading, time.timeZone)
+    : movedSchedule;
+}
+
+/** Moves a loading before today to now, and the later dates only as far as they must. */
+export function correctSchedule(schedule: Schedule, time: ZonedTime): Schedule {
+  const loadingAt = isBeforeToday(schedule.loadingAt, time)
+    ? createSchedule(time).loadingAt
+    : schedule.loadingAt;
+  const departureAt =
+    Date.parse(schedule.departureAt) < Date.parse(loadingAt) ? loadingAt : schedule.departureAt;
+  const departureDate = getCalendarDate(departureAt, time.timeZone);
+  const { expectedDeliveryDate } = schedule;
+  return {
+    loadingAt,
+    departureAt,
+    expectedDeliveryDate:
+      expectedDeliveryDate < departureDate ? departureDate : expectedDeliveryDate,
   };
 }

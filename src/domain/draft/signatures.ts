@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import type { DraftShipment, Signature } from '../types';
 import { toShipmentContent } from './content';
-import { getFleetSelection } from './fleet-selection';
-import { isBeforeToday } from './schedule';
 import type { DraftContext, SignerRole } from './types';
 
 export const SIGNER_ROLES = ['sender', 'driver'] as const;
@@ -11,43 +11,52 @@ export function findSignature(draft: DraftShipment, role: SignerRole): Signature
   return draft.signatures.find((signature) => signature.role === role);
 }
 
-export function isFullySigned(draft: DraftShipment): boolean {
-  return SIGNER_ROLES.every((role) => findSignature(draft, role));
+export function findMissingSigner(draft: DraftShipment): SignerRole | undefined {
+  return SIGNER_ROLES.find((role) => !findSignature(draft, role));
+}
+
+function getFleetValues(draft: DraftShipment, context: DraftContext) {
+  return pick(
+    toShipmentContent(draft, context),
+    'carrier',
+    'vehiclePlate',
+    'trailerPlate',
+    'drivers',
+  );
 }
 
 /** Replaces the signature of the same role, and keeps the order of SIGNER_ROLES. */
-export function addSignature(draft: DraftShipment, signature: Signature): DraftShipment {
+export function addSignature(
+  draft: DraftShipment,
+  signature: Signature,
+  context: DraftContext,
+): DraftShipment {
   const signatures = SIGNER_ROLES.flatMap((role) =>
     role === signature.role ? signature : (findSignature(draft, role) ?? []),
   );
-  return { ...draft, signatures };
+  return { ...draft, signatures, signedFleetValues: getFleetValues(draft, context) };
+}
+
+export function removeSignatures({ signedFleetValues, ...draft }: DraftShipment): DraftShipment {
+  return { ...draft, signatures: [] };
 }
 
 /** Compares what the documents would say, so that reformatting a number is not a change. */
 export function hasSameContent(
-  first: { draft: DraftShipment; context: DraftContext },
-  second: { draft: DraftShipment; context: DraftContext },
+  first: DraftShipment,
+  second: DraftShipment,
+  context: DraftContext,
 ): boolean {
-  const [firstContent, secondContent] = [first, second].map(({ draft, context }) =>
-    toShipmentContent({ ...draft, signatures: [] }, context),
+  const [firstContent, secondContent] = [first, second].map((draft) =>
+    omit(toShipmentContent(draft, context), 'signatures', 'correctsShipmentId'),
   );
   return isEqual(firstContent, secondContent);
 }
 
-export function isSignedBeforeToday(draft: DraftShipment, context: DraftContext): boolean {
-  return draft.signatures.some(({ signedAt }) => isBeforeToday(signedAt, context));
-}
-
-/** Whether a fleet record that the draft names was edited or deleted after a signature. */
-export function isFleetNewerThanSignatures(draft: DraftShipment, context: DraftContext): boolean {
-  const { carrier, vehicle, trailer, drivers } = getFleetSelection(draft, context.fleet);
-  const records = [carrier, vehicle, ...drivers, ...(draft.trailerId ? [trailer] : [])];
-  return draft.signatures.some(({ signedAt }) =>
-    records.some((record) => {
-      if (!record) return true;
-      const updatedTime = Date.parse(record.updatedAt);
-      // A time in the future comes from another phone's clock and would refuse every signature.
-      return updatedTime > Date.parse(signedAt) && updatedTime <= context.now.getTime();
-    }),
+/** Whether the fleet would now put other values on the documents than those that were signed. */
+export function hasFleetChangedSinceSigning(draft: DraftShipment, context: DraftContext): boolean {
+  const { signedFleetValues } = draft;
+  return (
+    signedFleetValues !== undefined && !isEqual(signedFleetValues, getFleetValues(draft, context))
   );
 }

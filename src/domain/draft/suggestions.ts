@@ -1,6 +1,9 @@
+import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
+import { isEntryChosen } from '../adr/draft';
+import { parseUnNumber } from '../adr/un-number';
 import { getDelivery } from '../lifecycle';
-import { createSearchMatcher, joinParts, toSearchText } from '../text';
+import { cleanText, createSearchMatcher, joinParts, toSearchText } from '../text';
 import type {
   DraftGoodsLine,
   DraftShipment,
@@ -11,7 +14,7 @@ import type {
   Person,
   Place,
 } from '../types';
-import { toDraftGoodsLine } from './duplicate';
+import { getReplacementNumber, toDraftGoodsLine } from './duplicate';
 import { PARTY_AT_PLACE, setRoutePlace, toDraftParty } from './parties';
 import type { PlaceRole } from './types';
 
@@ -41,13 +44,9 @@ function indexValues<Value>(
   return uniqBy(suggestions, 'searchText');
 }
 
-/** A corrected shipment holds a mistake, and its correction holds everything else. */
-function isCorrected({ events }: IssuedShipment): boolean {
-  return events.some((event) => event.type === 'cancelled' && event.replacedByNumber);
-}
-
 export function createSuggestions(history: readonly IssuedShipment[]): Suggestions {
-  const shipments = history.filter((shipment) => !isCorrected(shipment));
+  // A corrected shipment holds a mistake, and its correction holds everything else.
+  const shipments = history.filter((shipment) => !getReplacementNumber(shipment));
   const indexPlaces = (...roles: PlaceRole[]) =>
     indexValues(
       roles.flatMap((role) =>
@@ -117,17 +116,45 @@ export function applyVisitedPlace(
   return { ...updatedDraft, [partyRole]: toDraftParty(party, partyRole, updatedDraft) };
 }
 
-/** Fills the line from earlier goods, and keeps the quantities already typed. */
+function hasQuantity({ packages, weightKg, otherQuantity }: DraftGoodsLine): boolean {
+  return cleanText(packages + weightKg + otherQuantity.amount) !== '';
+}
+
+/**
+ * Fills the line with what describes `goods`, but not with what belonged to their trip. Quantities
+ * are copied together or not at all. A typed UN number stays unless `goods` have another, since
+ * their description would then be paired with the wrong one.
+ */
 export function applyEarlierGoods(
   line: DraftGoodsLine,
   goods: GoodsLine,
   language: Language,
 ): DraftGoodsLine {
   const earlierLine = toDraftGoodsLine(goods, line.id, language);
+  const isSameEntry = goods.unNumber === parseUnNumber(line.unNumber) && isEntryChosen(line.adr);
   return {
-    ...earlierLine,
-    packages: line.packages || earlierLine.packages,
-    weightKg: line.weightKg || earlierLine.weightKg,
-    otherQuantity: line.otherQuantity.amount ? line.otherQuantity : earlierLine.otherQuantity,
+    ...line,
+    description: earlierLine.description,
+    statisticalNumber: line.statisticalNumber || earlierLine.statisticalNumber,
+    packagingType: line.packagingType ?? earlierLine.packagingType,
+    ...(!hasQuantity(line) &&
+      pick(
+        earlierLine,
+        'packages',
+        'packagingType',
+        'weightKg',
+        'isWeightEstimated',
+        'otherQuantity',
+      )),
+    ...(goods.unNumber &&
+      !isSameEntry && {
+        unNumber: earlierLine.unNumber,
+        adr: {
+          ...earlierLine.adr,
+          fillingDegreePercent: '',
+          isEmptyUncleaned: false,
+          furtherEntries: '',
+        },
+      }),
   };
 }

@@ -1,3 +1,4 @@
+import type { AdrTable } from '../adr/table';
 import type { DraftShipment, Fleet, Language } from '../types';
 
 export type DraftPlace = DraftShipment['origin'];
@@ -8,6 +9,7 @@ export type SignerRole = 'sender' | 'driver';
 
 /** Everything besides the draft that its rules depend on. */
 export type DraftContext = {
+  adrTable: AdrTable;
   fleet: Fleet;
   language: Language;
   now: Date;
@@ -15,5 +17,4 @@ export type DraftContext = {
 };
 
 export const STEPS = { route: 1, passengers: 2, cargo: 3, signatures: 4 } as const;
-export const MAX_GOODS_LINES = 200;
-export const MAX_COMPANIONS = 8;
+export { MAX_COMPANIONS, MAX_GOODS_LINES } from '../limits';

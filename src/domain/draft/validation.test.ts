@@ -1,6 +1,8 @@
+import { createChosenLine, createImportedTable } from '@dev/adr-fixtures';
 import { createSampleDraft, sampleContext } from '@dev/sample-draft';
 import { samples } from '@dev/samples';
 import { setIn } from 'formik';
+import { indexTable } from '../adr/table';
 import type { DraftShipment } from '../types';
 import { createDraft, createGoodsLine } from './create-draft';
 import type { DraftContext } from './types';
@@ -40,6 +42,7 @@ describe('getDraftErrors', () => {
     ['destination.address', '', 'addressRequired'],
     ['origin.postalCode', '8040', 'postalCodeInvalid'],
     ['origin.postalCode', '53001', 'postalCodeInvalid'],
+    ['scope', 'international', 'scopeWithinCountry'],
     ['departureAt', '2027-01-10T08:00:00.000Z', 'departureBeforeLoading'],
     ['expectedDeliveryDate', '2027-01-09', 'deliveryBeforeDeparture'],
     ['vehicleId', '', 'vehicleRequired'],
@@ -114,6 +117,16 @@ describe('getDraftErrors', () => {
     const changes = { 'goods.0.weightKg': '', 'goods.0.adr.isEmptyUncleaned': true };
 
     expect(getErrorCodes(changes, {}, createSampleDraft({}, samples.dangerousGoods))).toEqual({});
+  });
+
+  it('checks an unchanged line again when another ADR table arrives', () => {
+    const adr = { technicalName: 'OCTANOS', hazardClass: '3', labels: ['3'], tunnelCode: 'E' };
+    const goods = [createChosenLine('UN1262', { adr })];
+    expect(getErrorCodes({ goods })).toEqual({});
+
+    expect(getErrorCodes({ goods }, { adrTable: indexTable(createImportedTable()) })).toEqual({
+      'goods.0.adr.entry': 'mismatch',
+    });
   });
 
   it('reports each of 12 lines at its own index', () => {

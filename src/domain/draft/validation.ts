@@ -1,8 +1,9 @@
 import isEmpty from 'lodash/isEmpty';
 import mapKeys from 'lodash/mapKeys';
-import { getAdrErrors, getExemptionError, hasDangerousGoods } from '../adr/draft';
+import { getExemptionError, hasDangerousGoods } from '../adr/draft';
+import { getAdrErrors, type AdrContext } from '../adr/validation';
 import { getCalendarDate } from '../time';
-import type { DraftGoodsLine, DraftShipment, Language } from '../types';
+import type { DraftGoodsLine, DraftShipment } from '../types';
 import { needsQuantity } from './content';
 import {
   companionSchema,
@@ -54,7 +55,9 @@ function getRouteErrors(draft: DraftShipment, context: DraftContext): FieldError
     ...prefixPaths('origin', getSchemaErrors(placeSchema, draft.origin)),
     ...prefixPaths('destination', getSchemaErrors(placeSchema, draft.destination)),
     ...toFieldErrors({
-      scope: draft.scope === 'national' && crossesBorder(draft) && 'scopeCrossesBorder',
+      scope: crossesBorder(draft)
+        ? draft.scope === 'national' && 'scopeCrossesBorder'
+        : draft.scope === 'international' && 'scopeWithinCountry',
       loadingAt: isBeforeToday(draft.loadingAt, context) && 'loadingInPast',
       departureAt:
         Date.parse(draft.departureAt) < Date.parse(draft.loadingAt) && 'departureBeforeLoading',
@@ -98,18 +101,24 @@ function getPartyErrors(draft: DraftShipment, role: PartyRole): FieldErrors {
 }
 
 // An edit replaces only its own line's object, so a keystroke validates one line of up to 200.
-const lineErrorCache = new WeakMap<DraftGoodsLine, { key: string; errors: FieldErrors }>();
+const lineErrorCache = new WeakMap<DraftGoodsLine, { context: AdrContext; errors: FieldErrors }>();
 
-function getLineErrors(line: DraftGoodsLine, language: Language, scope: DraftShipment['scope']) {
-  const key = `${language} ${scope}`;
+function getLineErrors(line: DraftGoodsLine, context: AdrContext) {
+  const { adrTable, language, scope } = context;
   const cached = lineErrorCache.get(line);
-  if (cached?.key === key) return cached.errors;
+  if (
+    cached?.context.adrTable === adrTable &&
+    cached.context.language === language &&
+    cached.context.scope === scope
+  ) {
+    return cached.errors;
+  }
   const errors = {
     ...getSchemaErrors(getPackagesSchema(language), line),
     ...(needsQuantity(line) && getSchemaErrors(getQuantitySchema(language), line)),
-    ...getAdrErrors(line, language, scope),
+    ...getAdrErrors(line, context),
   };
-  lineErrorCache.set(line, { key, errors });
+  lineErrorCache.set(line, { context, errors });
   return errors;
 }
 
@@ -119,8 +128,8 @@ function isOversized(draft: DraftShipment): boolean {
   return mayBeOversized && new TextEncoder().encode(json).length > MAX_DRAFT_BYTES;
 }
 
-function getCargoErrors(draft: DraftShipment, { language }: DraftContext): FieldErrors {
-  const { goods, price } = draft;
+function getCargoErrors(draft: DraftShipment, { adrTable, language }: DraftContext): FieldErrors {
+  const { goods, price, scope } = draft;
   const exemptionError =
     draft.claimsAdrExemption && hasDangerousGoods(goods) && getExemptionError(goods, language);
   return {
@@ -131,7 +140,9 @@ function getCargoErrors(draft: DraftShipment, { language }: DraftContext): Field
       contractualShipperRole: draft.contractualShipperRole === '' && 'shipperRequired',
       goodsList: goods.length === 0 ? 'goodsRequired' : isOversized(draft) && 'tooMuchText',
     }),
-    ...mergeListErrors('goods', goods, (line) => getLineErrors(line, language, draft.scope)),
+    ...mergeListErrors('goods', goods, (line) =>
+      getLineErrors(line, { adrTable, language, scope }),
+    ),
     ...(exemptionError && { claimsAdrExemption: exemptionError }),
     ...(price.kind === 'amount' &&
       prefixPaths('price', getSchemaErrors(getPriceSchema(language), price))),

@@ -51,7 +51,8 @@ export const dangerousGoods = {
   },
   mismatch: {
     title: 'These details differ from the ADR table',
-    message: 'They match no entry for this number in ADR {{edition}}.',
+    message:
+      'This line says {{facts}}. With its name, that matches no entry for this number in ADR {{edition}}.',
     action: 'Use the ADR table',
   },
   fields: {
@@ -105,6 +106,8 @@ export const dangerousGoods = {
   errors: {
     unNumberFormat: 'A UN number has 4 digits, like UN 1203.',
     prohibited: 'ADR prohibits the carriage of these goods.',
+    notSubject: 'These goods are not subject to ADR. Remove their UN number.',
+    mismatch: 'The ADR details differ from the table. Use the table’s entry.',
     variantRequired: 'Choose the entry that matches your goods.',
     technicalNameRequired: 'Enter the Spanish name from the safety data sheet.',
     englishNameRequired: 'An international document needs the English name too.',

@@ -18,6 +18,8 @@ export const wizard = {
     international: 'International',
     origin: 'From',
     destination: 'To',
+    townPlaceholder: 'Type or choose',
+    postalCodePlaceholder: 'Automatic',
     when: 'When',
     loading: 'Loading',
     departure: 'Departure',
@@ -54,6 +56,7 @@ export const wizard = {
     add: 'Add goods',
     remove: 'Remove these goods',
     description: 'Description',
+    descriptionPlaceholder: 'What you carry',
     packages: 'Packages',
     packaging: 'Packaging',
     weight: 'Weight (kg)',
@@ -101,8 +104,23 @@ export const wizard = {
     needsAttention: 'Step {{step}}, {{name}}, needs attention',
     review: 'Review {{name}}',
     completeFirst: 'Complete the shipment before it is signed',
-    corrects: 'Corrects shipment {{number}}',
-    correctsMessage: 'That one stays valid until you issue this one.',
+  },
+  correction: {
+    title: 'Corrects shipment {{number}}',
+    message: 'That one stays valid until you issue this one.',
+    replaced:
+      '{{replacedNumber}} was already corrected, so this one replaces {{number}} instead. Check that it is still needed.',
+    loadingMovedTitle: 'The loading date has changed',
+    loadingMoved: 'It was {{date}}, but a document cannot be dated before today. Check the dates.',
+    delivered: {
+      title: 'Shipment {{number}} is already delivered',
+      message:
+        'It can no longer be corrected. If you issue this draft, it will be a separate shipment.',
+    },
+    cancelled: {
+      title: 'Shipment {{number}} is already cancelled',
+      message: 'That trip has no valid document until you issue this one.',
+    },
   },
   clearSignatures: {
     title: 'Change what was signed?',
@@ -114,7 +132,6 @@ export const wizard = {
     title: 'Signatures cleared',
     edited: 'The shipment changed after it was signed. Sign again.',
     fleetChanged: 'The carrier, vehicle or driver changed in Fleet after signing. Sign again.',
-    dayChanged: 'They were from an earlier day. Sign again today.',
   },
   issueFailed: {
     title: 'Not issued. Your draft is intact',
@@ -128,6 +145,7 @@ export const wizard = {
     addressRequired: 'Enter the street or estate',
     postalCodeInvalid: 'Enter five digits, such as 08040',
     scopeCrossesBorder: 'A trip between two countries is international',
+    scopeWithinCountry: 'Both places are in the same country. Change a country, or choose National',
     loadingInPast: 'Choose today or a later date',
     departureBeforeLoading: 'Choose a time after loading',
     deliveryBeforeDeparture: 'Choose the day of departure or a later one',

@@ -53,7 +53,8 @@ export const dangerousGoods: typeof english = {
   },
   mismatch: {
     title: 'Estos datos no coinciden con la tabla',
-    message: 'No corresponden a ningún epígrafe de este número en el ADR {{edition}}.',
+    message:
+      'Esta línea dice {{facts}}. Con su designación, no corresponde a ningún epígrafe de este número en el ADR {{edition}}.',
     action: 'Usar la tabla del ADR',
   },
   fields: {
@@ -109,6 +110,8 @@ export const dangerousGoods: typeof english = {
   errors: {
     unNumberFormat: 'El número ONU tiene 4 cifras, como UN 1203.',
     prohibited: 'El ADR prohíbe transportar esta mercancía.',
+    notSubject: 'Esta mercancía no está sujeta al ADR. Quita su número ONU.',
+    mismatch: 'Los datos ADR no coinciden con la tabla. Usa el epígrafe de la tabla.',
     variantRequired: 'Elige el epígrafe que corresponde a tu mercancía.',
     technicalNameRequired: 'Escribe la designación en español que figura en la ficha de seguridad.',
     englishNameRequired: 'Un documento internacional lleva también la designación en inglés.',

@@ -20,6 +20,8 @@ export const wizard: typeof english = {
     international: 'Internacional',
     origin: 'Origen',
     destination: 'Destino',
+    townPlaceholder: 'Escribe o elige',
+    postalCodePlaceholder: 'Automático',
     when: 'Cuándo',
     loading: 'Carga',
     departure: 'Salida',
@@ -56,6 +58,7 @@ export const wizard: typeof english = {
     add: 'Añadir mercancía',
     remove: 'Quitar esta mercancía',
     description: 'Descripción',
+    descriptionPlaceholder: 'Qué llevas',
     packages: 'Bultos',
     packaging: 'Embalaje',
     weight: 'Peso (kg)',
@@ -103,8 +106,23 @@ export const wizard: typeof english = {
     needsAttention: 'Hay que revisar el paso {{step}}, {{name}}',
     review: 'Revisar {{name}}',
     completeFirst: 'Completa el envío antes de firmarlo',
-    corrects: 'Corrige el envío {{number}}',
-    correctsMessage: 'El original sigue valiendo hasta que emitas este.',
+  },
+  correction: {
+    title: 'Corrige el envío {{number}}',
+    message: 'El original sigue valiendo hasta que emitas este.',
+    replaced:
+      'El {{replacedNumber}} ya se corrigió, así que este sustituye al {{number}}. Comprueba que aún hace falta.',
+    loadingMovedTitle: 'Ha cambiado la fecha de carga',
+    loadingMoved:
+      'Era el {{date}}, pero un documento no puede llevar fecha anterior a hoy. Revisa las fechas.',
+    delivered: {
+      title: 'El envío {{number}} ya está entregado',
+      message: 'Ya no se puede corregir. Si emites este borrador, será un envío aparte.',
+    },
+    cancelled: {
+      title: 'El envío {{number}} ya está anulado',
+      message: 'Ese viaje no tiene documento válido hasta que emitas este.',
+    },
   },
   clearSignatures: {
     title: '¿Cambiar lo que ya está firmado?',
@@ -117,7 +135,6 @@ export const wizard: typeof english = {
     edited: 'El envío ha cambiado después de firmarlo. Hay que volver a firmar.',
     fleetChanged:
       'El transportista, el vehículo o el conductor han cambiado en Flota. Hay que volver a firmar.',
-    dayChanged: 'Eran de otro día. Hay que volver a firmar hoy.',
   },
   issueFailed: {
     title: 'No se ha emitido. El borrador sigue intacto',
@@ -131,6 +148,7 @@ export const wizard: typeof english = {
     addressRequired: 'Escribe la calle o el polígono',
     postalCodeInvalid: 'Son cinco cifras, como 08040',
     scopeCrossesBorder: 'Un viaje entre dos países es internacional',
+    scopeWithinCountry: 'Origen y destino están en el mismo país. Cambia un país o elige Nacional',
     loadingInPast: 'Elige hoy o un día posterior',
     departureBeforeLoading: 'Elige una hora posterior a la carga',
     deliveryBeforeDeparture: 'Elige el día de la salida o uno posterior',

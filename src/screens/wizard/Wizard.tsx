@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -11,9 +11,10 @@ import { Text } from '@/components/Text';
 import { useConfirmDiscard } from '@/components/use-confirm-discard';
 import { useServices } from '@/contexts/services';
 import { toReturnTrip } from '@/domain/draft/duplicate';
-import { isFullySigned } from '@/domain/draft/signatures';
+import { findMissingSigner } from '@/domain/draft/signatures';
 import { createSuggestions } from '@/domain/draft/suggestions';
-import { STEPS } from '@/domain/draft/types';
+import { STEPS, type SignerRole } from '@/domain/draft/types';
+import { getInvalidSteps } from '@/domain/draft/validation';
 import type { DraftShipment, IssuedShipment } from '@/domain/types';
 import { spacing } from '@/theme';
 import { CargoStep } from './cargo/CargoStep';
@@ -55,6 +56,8 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
     onInvalidStep: steps.editStep,
   });
   const { isIssuing } = issue;
+  const [signingRole, setSigningRole] = useState<SignerRole>();
+  const missingSigner = findMissingSigner(draft);
 
   async function closeWizard() {
     if (isIssuing) return;
@@ -81,7 +84,10 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
     form.actions.updateDraft(toReturnTrip);
   }
 
-  function showSummaryErrors() {
+  function changeSigningRole(role: SignerRole | undefined) {
+    const canSign = getInvalidSteps(form.errors).length === 0;
+    setSigningRole(canSign ? role : undefined);
+    if (canSign || !role) return;
     haptics.playFeedback('error');
     dialogs.showToast(t('wizard.summary.completeFirst'));
     form.revealErrors(STEPS.cargo);
@@ -121,7 +127,8 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
               form={form}
               recentShipments={recentShipments}
               onEditStep={steps.editStep}
-              onIncomplete={showSummaryErrors}
+              signingRole={signingRole}
+              onChangeSigningRole={changeSigningRole}
             />
           )}
         </VStack>
@@ -130,8 +137,9 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
         steps={steps}
         issue={issue}
         errorCount={Object.keys(stepProps.section.errors).length}
-        isSigned={isFullySigned(draft)}
+        isSigned={!missingSigner}
         hasSaveFailed={saveStatus === 'failed'}
+        onSign={() => changeSigningRole(missingSigner)}
         onRetrySave={saveDraft}
         onShowErrors={() => scrollView.current?.scrollToFirstError()}
       />

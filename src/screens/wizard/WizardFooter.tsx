@@ -17,6 +17,7 @@ type Props = {
   errorCount: number;
   isSigned: boolean;
   hasSaveFailed: boolean;
+  onSign(): void;
   onRetrySave(): void;
   onShowErrors(): void;
 };
@@ -27,6 +28,7 @@ export function WizardFooter({
   errorCount,
   isSigned,
   hasSaveFailed,
+  onSign,
   onRetrySave,
   onShowErrors,
 }: Props) {
@@ -53,15 +55,23 @@ export function WizardFooter({
               onPress={steps.goBack}
             />
           )}
-          {isLastStep ? (
+          {isLastStep && !isSigned && (
+            <Button
+              icon="create-outline"
+              label={t('signature.sign')}
+              onPress={onSign}
+              style={styles.fill}
+            />
+          )}
+          {isLastStep && isSigned && (
             <Button
               label={t(issue.isIssuing ? 'wizard.issuing' : 'wizard.issue')}
-              isDisabled={!isSigned}
               isLoading={issue.isIssuing}
               onPress={issue.issueShipment}
               style={styles.fill}
             />
-          ) : (
+          )}
+          {!isLastStep && (
             <Button
               label={t(steps.returnsToSummary ? 'common.done' : 'common.next')}
               isDisabled={errorCount > 0}

@@ -31,7 +31,7 @@ function WizardLoader({ id, duplicateOf, corrects }: Params) {
   const { t } = useTranslation();
   const account = useAccount();
   const { crypto } = useServices();
-  const { context } = useDraftContext();
+  const context = useDraftContext();
   const goBack = useGoBack();
   const [opened, setOpened] = useState<WizardProps | 'loading' | 'notFound'>('loading');
 

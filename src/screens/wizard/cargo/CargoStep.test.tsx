@@ -27,6 +27,12 @@ function createLines(count: number, changes: Partial<DraftGoodsLine> = {}): Draf
     .map((line) => ({ ...line, ...changes }));
 }
 
+test('a screen reader reads the question above the choice of shipper', async () => {
+  await openDraft({ draftStep: 3 });
+
+  expect(screen.getByText('Who hired you?', { includeHiddenElements: false })).toBeOnTheScreen();
+});
+
 describe('cargo step', () => {
   it('case 1: shows a weight back formatted', async () => {
     await openDraft({ draftStep: 3 });

@@ -12,6 +12,7 @@ import { FieldRow, TextField } from '@/components/TextField';
 import { useLanguage } from '@/contexts/settings';
 import { needsQuantity, toGoodsLine } from '@/domain/draft/content';
 import { applyEarlierGoods, findSuggestions, type Suggestions } from '@/domain/draft/suggestions';
+import { PACKAGING_TYPES } from '@/domain/packaging';
 import type { DraftGoodsLine, DraftShipment, GoodsLine, PackagingType } from '@/domain/types';
 import { DangerousGoodsFields } from '../dangerous-goods/DangerousGoodsFields';
 import { UnNumberField } from '../dangerous-goods/UnNumberField';
@@ -23,23 +24,6 @@ import { useUnfolded } from '../fields/use-unfolded';
 import { getSubsection, useFields, type FormSection } from '../form/form-section';
 import { OtherQuantityFields } from './OtherQuantityFields';
 import { useGoodsSummary } from './use-goods-summary';
-
-const PACKAGING_TYPES: PackagingType[] = [
-  'pallet',
-  'box',
-  'bulk',
-  'tank',
-  'sack',
-  'bigBag',
-  'drum',
-  'jerrican',
-  'ibc',
-  'cylinder',
-  'coil',
-  'bundle',
-  'container',
-  'unpackaged',
-];
 
 /** A vehicle usually carries one of these, so choosing one fills an empty package count. */
 const WHOLE_LOAD_TYPES: PackagingType[] = ['bulk', 'tank', 'container'];
@@ -116,6 +100,7 @@ export const GoodsLineCard = memo(function GoodsLineCard(props: Props) {
         <TextField
           {...bindText('description')}
           label={t('wizard.goods.description')}
+          placeholder={t('wizard.goods.descriptionPlaceholder')}
           autoFocus={activePath === 'description'}
           maxLength={300}
           style={styles.fill}

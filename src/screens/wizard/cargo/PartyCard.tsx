@@ -4,12 +4,14 @@ import { Keyboard } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { TextField } from '@/components/TextField';
+import { useLanguage } from '@/contexts/settings';
+import { formatAddress } from '@/domain/address';
 import { getShipperRole, isEmptyPlace, resolveParty, toDraftParty } from '@/domain/draft/parties';
 import { findSuggestions } from '@/domain/draft/suggestions';
 import type { PartyRole } from '@/domain/draft/types';
 import { formatTaxId, isValidTaxId } from '@/domain/identifiers';
 import { joinParts } from '@/domain/text';
-import type { Party, Place } from '@/domain/types';
+import type { Party } from '@/domain/types';
 import { PlaceFields } from '../fields/PlaceFields';
 import { SuggestionRow } from '../fields/SuggestionRow';
 import { useUnfolded } from '../fields/use-unfolded';
@@ -18,13 +20,10 @@ import type { StepProps } from '../step-props';
 
 type Props = Pick<StepProps, 'section' | 'suggestions'> & { role: PartyRole };
 
-function formatAddress({ address, postalCode, town }: Place): string {
-  return joinParts([address, joinParts([postalCode, town], ' ')], ', ');
-}
-
 /** One row for a party that is already known, and its fields once tapped. */
 export function PartyCard({ section, role, suggestions }: Props) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const partySection = getSubsection(section, role);
   const addressSection = getSubsection(partySection, 'address');
   const { bindText, setField } = useFields(partySection);
@@ -75,7 +74,7 @@ export function PartyCard({ section, role, suggestions }: Props) {
         <SuggestionRow
           key={index}
           title={earlierParty.name}
-          subtitle={joinParts([earlierParty.taxId, formatAddress(earlierParty.address)])}
+          subtitle={joinParts([earlierParty.taxId, formatAddress(earlierParty.address, language)])}
           onPress={() => chooseParty(earlierParty)}
         />
       ))}
@@ -103,7 +102,7 @@ export function PartyCard({ section, role, suggestions }: Props) {
       ) : (
         <Row
           label={t('postal.address')}
-          title={formatAddress(party.address)}
+          title={formatAddress(party.address, language)}
           onPress={() => {
             setField('address', party.address);
             setIsAddressUnfolded(true);

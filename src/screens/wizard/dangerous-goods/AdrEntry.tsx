@@ -7,7 +7,7 @@ import { HazardDiamonds } from '@/components/hazard/HazardDiamond';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useLanguage } from '@/contexts/settings';
-import { changeUnNumber, findSelections, listSelections } from '@/domain/adr/selection';
+import { changeUnNumber, listSelections, matchEntry } from '@/domain/adr/selection';
 import { getDisplayText, type AdrTable, type AdrVariant } from '@/domain/adr/table';
 import { joinParts } from '@/domain/text';
 import { spacing } from '@/theme';
@@ -42,19 +42,18 @@ export function AdrEntry({ table, variants, onChooseEntry, ...lineProps }: Props
           tone="warning"
           title={t('dangerousGoods.unknown.title')}
           message={t(`dangerousGoods.unknown.${table.isBundled ? 'bundledMessage' : 'message'}`)}
-          error={errors['adr.source']}
         />
         <AdrEntryForm {...lineProps} />
       </>
     );
   }
 
-  const matches = findSelections(line.adr, variants);
+  const { status, selections: matches, needsChemicalName } = matchEntry(line.adr, variants);
   const [selection] = matches;
   const name = getDisplayText((selection ?? firstSelection).name, language);
-  const isNotSubject = variants.every(({ status }) => status === 'notSubject');
+  const isNotSubject = status === 'notSubject';
 
-  if (isNotSubject || line.adr.isProhibited) {
+  if (isNotSubject || status === 'prohibited') {
     const verdict = isNotSubject ? 'notSubject' : 'prohibited';
     return (
       <Notice
@@ -70,12 +69,12 @@ export function AdrEntry({ table, variants, onChooseEntry, ...lineProps }: Props
               }
             : undefined
         }
-        error={errors['adr.source'] && t(`dangerousGoods.${verdict}.error`)}
+        error={errors['adr.entry'] && t(`dangerousGoods.${verdict}.error`)}
       />
     );
   }
 
-  if (line.adr.source === 'none') {
+  if (status === 'variantRequired') {
     const subject = variants.length > 1 ? 'variant' : 'name';
     return (
       <Notice
@@ -85,22 +84,23 @@ export function AdrEntry({ table, variants, onChooseEntry, ...lineProps }: Props
           count: subject === 'variant' ? variants.length : selections.length,
         })}
         action={{ label: t(`dangerousGoods.choice.${subject}Action`), onPress: onChooseEntry }}
-        error={errors['adr.source']}
+        error={errors['adr.entry']}
       />
     );
   }
 
   if (!selection) {
     return (
-      <>
-        <Notice
-          tone="warning"
-          title={t('dangerousGoods.mismatch.title')}
-          message={t('dangerousGoods.mismatch.message', { edition: table.edition })}
-          action={{ label: t('dangerousGoods.mismatch.action'), onPress: onChooseEntry }}
-        />
-        <AdrEntryForm {...lineProps} />
-      </>
+      <Notice
+        tone="warning"
+        title={t('dangerousGoods.mismatch.title')}
+        message={t('dangerousGoods.mismatch.message', {
+          facts: formatFacts(line.adr),
+          edition: table.edition,
+        })}
+        action={{ label: t('dangerousGoods.mismatch.action'), onPress: onChooseEntry }}
+        error={errors['adr.entry']}
+      />
     );
   }
 
@@ -122,7 +122,7 @@ export function AdrEntry({ table, variants, onChooseEntry, ...lineProps }: Props
           <Text variant="label">{formatFacts(line.adr)}</Text>
         </Row>
       </Inset>
-      <AdrEntryForm {...lineProps} selection={selection} />
+      <AdrEntryForm {...lineProps} selection={selection} needsChemicalName={needsChemicalName} />
     </>
   );
 }

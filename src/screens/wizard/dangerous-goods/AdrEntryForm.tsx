@@ -22,19 +22,25 @@ export type GoodsLineProps = Pick<AdrFieldsProps, 'errors'> & {
 type Props = GoodsLineProps & {
   /** The table's entry. Without it, every value is typed. */
   selection?: AdrSelection;
+  needsChemicalName?: boolean;
 };
 
 /** The values that the table does not supply, and the line that results. */
-export function AdrEntryForm({ line, scope, errors, onChange, selection }: Props) {
+export function AdrEntryForm({
+  line,
+  scope,
+  errors,
+  onChange,
+  selection,
+  needsChemicalName,
+}: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { adr } = line;
-  const source = selection ? 'table' : 'manual';
   const fieldProps = {
     adr,
     errors,
-    onChange: (change: Partial<DraftAdr>) =>
-      onChange({ ...line, adr: { ...adr, ...change, source } }),
+    onChange: (change: Partial<DraftAdr>) => onChange({ ...line, adr: { ...adr, ...change } }),
   };
   const values = toAdrValues(line, language);
   const printedLines = formatAdrLines({ ...values, packagingType: line.packagingType }, scope);
@@ -71,12 +77,12 @@ export function AdrEntryForm({ line, scope, errors, onChange, selection }: Props
           autoCapitalize="characters"
         />
       )}
-      {(!selection || adr.needsChemicalName) && (
+      {(!selection || needsChemicalName) && (
         <AdrTextField
           {...fieldProps}
           name="chemicalName"
           label={t(
-            `dangerousGoods.fields.${adr.needsChemicalName ? 'chemicalName' : 'optionalChemicalName'}`,
+            `dangerousGoods.fields.${needsChemicalName ? 'chemicalName' : 'optionalChemicalName'}`,
           )}
           placeholder={t('dangerousGoods.fields.chemicalNamePlaceholder')}
           autoCapitalize="none"

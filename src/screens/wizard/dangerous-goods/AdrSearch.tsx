@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -8,18 +7,16 @@ import { HazardDiamond } from '@/components/hazard/HazardDiamond';
 import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
 import { useLanguage } from '@/contexts/settings';
-import { createAdrSearch, type AdrSearchResult } from '@/domain/adr/search';
+import { searchEntries, type AdrSearchResult } from '@/domain/adr/search';
 import { getDisplayText, type AdrTable } from '@/domain/adr/table';
 import { formatUnNumber } from '@/domain/adr/un-number';
 import { joinParts } from '@/domain/text';
 import { spacing } from '@/theme';
 import { EditionNote } from './EditionNote';
+import { useSearchItems } from './use-search-items';
 import { useVariantFacts } from './use-variant-facts';
 
 const DIAMOND_SIZE = 44;
-
-/** The index is built on the first search of a table, not for every sheet. */
-const getSearch = memoize(createAdrSearch);
 
 function ResultRow({ result, onPress }: { result: AdrSearchResult; onPress(): void }) {
   const { t } = useTranslation();
@@ -60,8 +57,8 @@ type Props = { table: AdrTable; onChoose(result: AdrSearchResult): void };
 export function AdrSearch({ table, onChoose }: Props) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const searchTable = getSearch(table);
-  const emptyState = query.trim() ? 'noMatch' : 'hint';
+  const searchItems = useSearchItems(table);
+  const emptyState = searchItems && query.trim() ? 'noMatch' : 'hint';
   return (
     <>
       <View style={styles.search}>
@@ -73,7 +70,7 @@ export function AdrSearch({ table, onChoose }: Props) {
         />
       </View>
       <FlatList
-        data={searchTable(query)}
+        data={searchEntries(searchItems ?? [], query)}
         keyExtractor={({ unNumber, name }) => unNumber + name.en}
         renderItem={({ item }) => <ResultRow result={item} onPress={() => onChoose(item)} />}
         ItemSeparatorComponent={Divider}

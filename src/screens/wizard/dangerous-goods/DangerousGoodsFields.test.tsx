@@ -129,8 +129,9 @@ test('law 4.9: a claim over the limit shows its points and is refused', async ()
   await expectNextToBeRefused(/over 1,000 points/);
 });
 
-test('values that differ from the table are flagged and can be replaced', async () => {
+test('values that differ from the table are refused and can be replaced', async () => {
   await openCargoStep(createCargoDraft([createChosenLine('UN1203', { adr: { tunnelCode: 'E' } })]));
+  await expectNextToBeRefused(/Use the table’s entry/);
   await press('button', 'Use the ADR table');
   expect(screen.getByText('UN 1203 GASOLINA, 3, II, (D/E)')).toBeOnTheScreen();
 });

@@ -6,7 +6,12 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAdrTable } from '@/contexts/adr-table';
-import { applySelection, listSelections, type AdrSelection } from '@/domain/adr/selection';
+import {
+  applySelection,
+  listSelections,
+  matchEntry,
+  type AdrSelection,
+} from '@/domain/adr/selection';
 import { parseUnNumber } from '@/domain/adr/un-number';
 import type { FieldErrors } from '@/domain/draft/field-schemas';
 import { sizes, spacing } from '@/theme';
@@ -44,7 +49,7 @@ export function DangerousGoodsFields(props: Props) {
   const [previousUnNumber, setPreviousUnNumber] = useState(unNumber);
   if (unNumber !== previousUnNumber) {
     setPreviousUnNumber(unNumber);
-    if (line.adr.source === 'none' && selections.length > 1) {
+    if (matchEntry(line.adr, variants).status === 'variantRequired' && selections.length > 1) {
       setSheet({ isOpen: true, candidates: selections });
     }
   }

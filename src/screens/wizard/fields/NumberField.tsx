@@ -29,6 +29,7 @@ export function NumberField({ unit, style, onBlur, ...fieldProps }: Props) {
     <View style={style}>
       <TextField
         keyboardType="decimal-pad"
+        placeholder="0"
         maxLength={24}
         selectTextOnFocus
         {...fieldProps}

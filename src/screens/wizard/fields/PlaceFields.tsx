@@ -69,6 +69,7 @@ export function PlaceFields({ section, showsCountry, townSuggestions, onChange }
         <TextField
           {...bindText('town')}
           label={t('postal.town')}
+          placeholder={t('wizard.route.townPlaceholder')}
           autoCapitalize="words"
           maxLength={100}
           returnKeyType="next"
@@ -80,6 +81,7 @@ export function PlaceFields({ section, showsCountry, townSuggestions, onChange }
         <TextField
           {...bindText('postalCode')}
           label={t('postal.postalCode')}
+          placeholder={t(hasNoCode ? 'common.optional' : 'wizard.route.postalCodePlaceholder')}
           keyboardType={place.countryCode === 'ES' ? 'number-pad' : 'default'}
           autoCapitalize="characters"
           maxLength={16}

@@ -14,7 +14,7 @@ type Props<Value extends string> = ComponentProps<typeof SegmentedControl<Value>
 export function SegmentedField<Value extends string>({ error, ...controlProps }: Props<Value>) {
   return (
     <CardContent gap={spacing.xs}>
-      <Text aria-hidden variant="label" color={error ? 'error' : 'textSecondary'}>
+      <Text variant="label" color={error ? 'error' : 'textSecondary'}>
         {controlProps.label}
       </Text>
       <View style={styles.control}>

@@ -1,13 +1,15 @@
 import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 import { useAccountState } from '@/contexts/account';
+import { useAdrTable } from '@/contexts/adr-table';
 import { useServices } from '@/contexts/services';
 import { useLanguage } from '@/contexts/settings';
 import type { DraftContext } from '@/domain/draft/types';
 
-/** `refreshContext` renders again, which reads the clock again. So does a return to the foreground. */
-export function useDraftContext(): { context: DraftContext; refreshContext(): void } {
+/** A return to the foreground renders again, which reads the clock again. */
+export function useDraftContext(): DraftContext {
   const { clock } = useServices();
+  const adrTable = useAdrTable();
   const fleet = useAccountState((state) => state.fleet);
   const language = useLanguage();
   const [, refreshContext] = useReducer((renderCount: number) => renderCount + 1, 0);
@@ -17,8 +19,5 @@ export function useDraftContext(): { context: DraftContext; refreshContext(): vo
     return () => subscription.remove();
   }, []);
 
-  return {
-    context: { fleet, language, now: clock.getNow(), timeZone: clock.getTimeZone() },
-    refreshContext,
-  };
+  return { adrTable, fleet, language, now: clock.getNow(), timeZone: clock.getTimeZone() };
 }

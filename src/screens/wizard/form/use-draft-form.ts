@@ -16,7 +16,7 @@ const DATE_PATHS = ['loadingAt', 'departureAt', 'expectedDeliveryDate'];
 export type DraftForm = ReturnType<typeof useDraftForm>;
 
 export function useDraftForm(initialDraft: DraftShipment) {
-  const { context, refreshContext } = useDraftContext();
+  const context = useDraftContext();
   const formik = useFormik({ initialValues: initialDraft, onSubmit: noop });
   const { values: draft, touched, setFieldTouched } = formik;
   const [activePath, setActivePath] = useState<string>();
@@ -59,6 +59,5 @@ export function useDraftForm(initialDraft: DraftShipment) {
     clearReason: guard.clearReason,
     getSection,
     revealErrors,
-    refreshContext,
   };
 }

@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { useAccount } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
 import { toShipmentContent } from '@/domain/draft/content';
-import { isSignedBeforeToday } from '@/domain/draft/signatures';
 import { getDraftErrors, getInvalidSteps } from '@/domain/draft/validation';
 import type { DraftForm } from './use-draft-form';
 
@@ -24,7 +23,6 @@ export function useIssue(form: DraftForm, { saveDraft, onInvalidStep }: Options)
     const context = { ...form.context, now: clock.getNow() };
     const [invalidStep] = getInvalidSteps(getDraftErrors(form.draft, context));
     if (invalidStep) return onInvalidStep(invalidStep);
-    if (isSignedBeforeToday(form.draft, context)) return form.refreshContext();
 
     isLocked.current = true;
     setIsIssuing(true);

@@ -3,14 +3,14 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/services';
 import {
+  hasFleetChangedSinceSigning,
   hasSameContent,
-  isFleetNewerThanSignatures,
-  isSignedBeforeToday,
+  removeSignatures,
 } from '@/domain/draft/signatures';
 import type { DraftContext } from '@/domain/draft/types';
 import type { DraftShipment } from '@/domain/types';
 
-type ClearReason = 'edited' | 'fleetChanged' | 'dayChanged';
+type ClearReason = 'edited' | 'fleetChanged';
 type DraftUpdate = (draft: DraftShipment) => DraftShipment;
 
 /** A signature belongs to what was signed: any change to that clears the signatures. */
@@ -23,7 +23,6 @@ export function useSignatureGuard(
   const draft = formik.values;
   const clearReason: ClearReason | undefined = formik.status;
   const isAsking = useRef(false);
-  const previousFleet = useRef(context.fleet);
   const isSigned = draft.signatures.length > 0;
 
   function applyUpdate(update: DraftUpdate) {
@@ -31,29 +30,17 @@ export function useSignatureGuard(
   }
 
   function clearSignatures(reason: ClearReason) {
-    applyUpdate((current) => ({ ...current, signatures: [] }));
+    applyUpdate(removeSignatures);
     formik.setStatus(reason);
   }
 
   const clearStaleSignatures = useEffectEvent(() => {
-    const previousContext = { ...context, fleet: previousFleet.current };
-    previousFleet.current = context.fleet;
-    if (!isSigned) return;
-    if (isSignedBeforeToday(draft, context)) {
-      clearSignatures('dayChanged');
-    } else if (
-      previousContext.fleet === context.fleet
-        ? isFleetNewerThanSignatures(draft, context)
-        : !hasSameContent({ draft, context: previousContext }, { draft, context })
-    ) {
-      clearSignatures('fleetChanged');
-    }
+    if (hasFleetChangedSinceSigning(draft, context)) clearSignatures('fleetChanged');
   });
-  const isFromEarlierDay = isSignedBeforeToday(draft, context);
-  useEffect(() => clearStaleSignatures(), [context.fleet, isFromEarlierDay]);
+  useEffect(() => clearStaleSignatures(), [context.fleet]);
 
   async function updateDraft(update: DraftUpdate) {
-    if (!isSigned || hasSameContent({ draft, context }, { draft: update(draft), context })) {
+    if (!isSigned || hasSameContent(draft, update(draft), context)) {
       applyUpdate(update);
       return;
     }

@@ -98,6 +98,29 @@ describe('route step', () => {
     expect(app.services.dialogs.toasts).toEqual(['A trip between two countries is international']);
   });
 
+  it('becomes national when the destination returns to the origin’s country', async () => {
+    const { destination } = samples.international;
+    await openDraft(
+      { draftStep: 1, scope: 'international', destination },
+      { shipments: [samples.national] },
+    );
+
+    await typeText('Town', 'geta', 1);
+    await pressButton(/Getafe · 28906/);
+
+    expect(screen.getByRole('radio', { name: 'National' })).toBeChecked();
+  });
+
+  it('stays international, with no error, until the other country is chosen', async () => {
+    await openNewDraft();
+    await fireEvent.press(screen.getByRole('radio', { name: 'International' }));
+
+    await typeText('Town', 'Reus');
+
+    expect(screen.getByRole('radio', { name: 'International' })).toBeChecked();
+    expect(screen.queryByText(/same country/)).toBeNull();
+  });
+
   it('fills a place from an earlier shipment', async () => {
     await openNewDraft({ shipments: [samples.national] });
 

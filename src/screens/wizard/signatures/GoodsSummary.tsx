@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/Row';
+import { Row, SwitchRow } from '@/components/Row';
 import { HStack } from '@/components/Stack';
 import { useColors, useLanguage } from '@/contexts/settings';
-import { hasDangerousGoods, hasFillingDegree } from '@/domain/adr/draft';
+import { hasDangerousGoods } from '@/domain/adr/draft';
 import { formatAdrLine } from '@/domain/adr/line';
 import { needsQuantity, toGoodsLine } from '@/domain/draft/content';
 import { joinParts } from '@/domain/text';
@@ -29,7 +29,7 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
   const line = section.values;
   const weightBinding = useFields(section).bindText('weightKg');
   const amountBinding = useFields(getSubsection(section, 'otherQuantity')).bindText('amount');
-  const fillingBinding = useFields(getSubsection(section, 'adr')).bindText('fillingDegreePercent');
+  const adrFields = useFields(getSubsection(section, 'adr'));
   const [hasOtherQuantity] = useState(line.otherQuantity.amount !== '');
   const goods = toGoodsLine(line, scope, language);
   const fieldProps = {
@@ -37,7 +37,7 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
     style: [styles.field, { backgroundColor: colors.background }],
   };
 
-  const showsFillingDegree = hasDangerousGoods([line]) && hasFillingDegree(line);
+  const isDangerousTank = hasDangerousGoods([line]) && line.packagingType === 'tank';
   // A weight alone sits beside the description, which keeps both signatures on the screen.
   const isSingleRow = !hasOtherQuantity && !goods.unNumber;
 
@@ -67,14 +67,21 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
               label={t(`wizard.goods.units.${line.otherQuantity.unit}`)}
             />
           )}
-          {showsFillingDegree && (
+          {isDangerousTank && (
             <NumberField
-              {...fillingBinding}
+              {...adrFields.bindText('fillingDegreePercent')}
               {...fieldProps}
               label={t('wizard.summary.fillingDegree')}
             />
           )}
         </HStack>
+      )}
+      {isDangerousTank && (
+        <SwitchRow
+          title={t('dangerousGoods.fields.isEmptyUncleaned')}
+          isOn={line.adr.isEmptyUncleaned}
+          onChange={(isOn) => adrFields.setField('isEmptyUncleaned', isOn)}
+        />
       )}
     </View>
   );

@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { SignatureCard } from '@/components/signature/SignatureCard';
 import { SignaturePad } from '@/components/signature/SignaturePad';
 import { VStack } from '@/components/Stack';
-import { useAccountState } from '@/contexts/account';
 import { toShipmentContent } from '@/domain/draft/content';
 import { addSignature, findSignature, SIGNER_ROLES } from '@/domain/draft/signatures';
 import { getSignerNames } from '@/domain/draft/suggestions';
@@ -17,23 +15,27 @@ import type { IssuedShipment, Signature } from '@/domain/types';
 import { spacing } from '@/theme';
 import type { DraftForm } from '../form/use-draft-form';
 import { getStepName } from '../step-names';
+import { CorrectionNotice } from './CorrectionNotice';
 import { isEditedInSummary, SummaryCard } from './SummaryCard';
 
 type Props = {
   form: DraftForm;
   recentShipments: readonly IssuedShipment[];
   onEditStep(step: number): void;
-  /** The user tried to sign while a step has errors. */
-  onIncomplete(): void;
+  /** Whose signature the pad asks for. Without it the pad is closed. */
+  signingRole?: SignerRole;
+  onChangeSigningRole(role: SignerRole | undefined): void;
 };
 
-export function SignaturesStep({ form, recentShipments, onEditStep, onIncomplete }: Props) {
+export function SignaturesStep({
+  form,
+  recentShipments,
+  signingRole,
+  onEditStep,
+  onChangeSigningRole,
+}: Props) {
   const { t } = useTranslation();
   const { draft, context, errors, actions, clearReason } = form;
-  const [signingRole, setSigningRole] = useState<SignerRole>();
-  const correctedNumber = useAccountState(
-    ({ summaries }) => summaries.find(({ id }) => id === draft.correctsShipmentId)?.number,
-  );
 
   const content = toShipmentContent(draft, context);
   const invalidSteps = getInvalidSteps(errors);
@@ -43,16 +45,11 @@ export function SignaturesStep({ form, recentShipments, onEditStep, onIncomplete
     driver: content.drivers.map(({ name }) => name),
   };
 
-  function startSigning(role: SignerRole) {
-    if (invalidSteps.length === 0) setSigningRole(role);
-    else onIncomplete();
-  }
-
   function acceptSignature(signature: Signature) {
-    actions.updateDraft((current) => addSignature(current, signature));
+    actions.updateDraft((current) => addSignature(current, signature, context));
     // The phone goes back to the driver anyway, so the pad stays open for that signature.
     const isDriverNext = signature.role === 'sender' && !findSignature(draft, 'driver');
-    setSigningRole(isDriverNext ? 'driver' : undefined);
+    onChangeSigningRole(isDriverNext ? 'driver' : undefined);
   }
 
   function renderStepProblem(step: number) {
@@ -75,12 +72,8 @@ export function SignaturesStep({ form, recentShipments, onEditStep, onIncomplete
   return (
     <VStack gap={spacing.sm}>
       {invalidSteps.map(renderStepProblem)}
-      {correctedNumber && (
-        <Banner
-          tone="info"
-          title={t('wizard.summary.corrects', { number: correctedNumber })}
-          message={t('wizard.summary.correctsMessage')}
-        />
+      {draft.correctsShipmentId && (
+        <CorrectionNotice form={form} correctedId={draft.correctsShipmentId} />
       )}
       <SummaryCard
         section={form.getSection(STEPS.cargo)}
@@ -100,7 +93,7 @@ export function SignaturesStep({ form, recentShipments, onEditStep, onIncomplete
           role={role}
           signerName={signerNames[role][0]}
           signature={findSignature(draft, role)}
-          onSign={() => startSigning(role)}
+          onSign={() => onChangeSigningRole(role)}
         />
       ))}
       {signingRole && (
@@ -117,7 +110,7 @@ export function SignaturesStep({ form, recentShipments, onEditStep, onIncomplete
             `${content.origin.town} → ${content.destination.town}`,
           ])}
           onAccept={acceptSignature}
-          onClose={() => setSigningRole(undefined)}
+          onClose={() => onChangeSigningRole(undefined)}
         />
       )}
     </VStack>
