@@ -83,6 +83,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 32 };
 export const radius = { inset: 14, card: 20, pill: 999 };
 export const sizes = { touchTarget: 48, button: 56 };
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.18)';
+export const TRANSITION_MS = 180;
 
 /** The largest factors by which the system's text size setting scales text. */
 export const maxFontScale = { text: 2, title: 1.4 };

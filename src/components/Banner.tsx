@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useColors } from '@/contexts/settings';
-import { radius, type Tone } from '@/theme';
+import { radius, spacing, type Tone } from '@/theme';
 import { Button } from './Button';
+import { FadeIn } from './FadeIn';
 import { Icon, type IconName } from './Icon';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
@@ -27,11 +28,11 @@ export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], actio
   const colors = useColors();
   useAnnouncement(tone === 'neutral' ? undefined : title);
   return (
-    <VStack role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }]}>
+    <FadeIn role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }]}>
       <HStack gap={10} style={styles.top}>
         <Icon name={icon} size={20} color={tone} />
         <VStack gap={2} style={styles.texts}>
-          <Text variant="labelStrong" color={tone}>
+          <Text variant="labelStrong" color={tone === 'neutral' ? 'text' : tone}>
             {title}
           </Text>
           {message ? (
@@ -42,12 +43,12 @@ export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], actio
         </VStack>
       </HStack>
       {action && <Button variant="inset" isCompact {...action} />}
-    </VStack>
+    </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radius.card, padding: 14 },
+  banner: { gap: spacing.md, borderRadius: radius.card, padding: 14 },
   top: { alignItems: 'flex-start' },
   texts: { flex: 1 },
 });

@@ -51,7 +51,7 @@ export function Button({
       ]}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors[content]} />
+        <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { useColors } from '@/contexts/settings';
-import { radius, type ColorName } from '@/theme';
+import { maxFontScale, radius, type ColorName } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,7 +16,16 @@ export function Icon({
   color?: ColorName;
 }) {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling
+      maxFontSizeMultiplier={maxFontScale.title}
+      aria-hidden
+    />
+  );
 }
 
 export function IconCircle({ name, size = 44 }: { name: IconName; size?: number }) {

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '@/contexts/settings';
 import { joinParts } from '@/domain/text';
-import { radius, sizes, spacing, type ColorName } from '@/theme';
+import { radius, sizes, spacing, TRANSITION_MS, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './use-large-text';
 
 export type RowProps = {
   /** Muted text above the title. */
@@ -46,6 +47,7 @@ export function Row({
   onPress,
   hasChevron = Boolean(onPress) && isChecked === undefined,
 }: RowProps) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
@@ -61,13 +63,14 @@ export function Row({
           </Text>
         ) : null}
         {children}
+        {value && hasLargeText ? <Text color="textSecondary">{value}</Text> : null}
         {subtitle ? (
           <Text variant="label" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <Text color="textSecondary" style={styles.value}>
           {value}
         </Text>
@@ -123,6 +126,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 
 function SwitchMark({ isOn }: { isOn: boolean }) {
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   return (
     <View style={[styles.track, { backgroundColor: isOn ? colors.text : colors.border }]}>
       <Animated.View
@@ -132,7 +136,7 @@ function SwitchMark({ isOn }: { isOn: boolean }) {
             backgroundColor: isOn ? colors.background : colors.textSecondary,
             marginLeft: isOn ? 20 : 0,
             transitionProperty: 'marginLeft',
-            transitionDuration: 150,
+            transitionDuration: isMotionReduced ? 0 : TRANSITION_MS,
           },
         ]}
       />

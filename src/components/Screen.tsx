@@ -6,10 +6,11 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '@/contexts/services';
 import { useColors } from '@/contexts/settings';
-import { sizes, spacing } from '@/theme';
+import { maxFontScale, sizes, spacing } from '@/theme';
 import { IconButton } from './Button';
 import { HStack } from './Stack';
 import { Text } from './Text';
+import { useHasLargeText } from './use-large-text';
 
 /** A screen outside the tabs. Its children are a `ScreenHeader`, the content and a `ScreenFooter`. */
 export function Screen({ children }: { children: ReactNode }) {
@@ -54,6 +55,7 @@ export function ScreenHeader({ leading, onLeadingPress, title, trailing }: Scree
           color="textSecondary"
           isCentered
           numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScale.title}
         >
           {title}
         </Text>
@@ -67,9 +69,14 @@ export function ScreenHeader({ leading, onLeadingPress, title, trailing }: Scree
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <HStack gap={10} style={[styles.footer, { backgroundColor: colors.background }]}>
+      <HStack
+        gap={10}
+        wraps={hasLargeText}
+        style={[styles.footer, { backgroundColor: colors.background }]}
+      >
         {children}
       </HStack>
     </KeyboardStickyView>

@@ -4,6 +4,7 @@ import { useColors } from '@/contexts/settings';
 import { maxFontScale, radius, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './use-large-text';
 
 type SelectorProps<Value> = {
   /** Names the group for screen readers. */
@@ -29,11 +30,16 @@ function useOptionProps<Value>({ value, onChange }: SelectorProps<Value>) {
 export function SegmentedControl<Value extends string>(props: SelectorProps<Value>) {
   const colors = useColors();
   const getOptionProps = useOptionProps(props);
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={props.label}
-      style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
+      style={[
+        styles.track,
+        hasLargeText && styles.wrapped,
+        { backgroundColor: colors.surfaceRaised },
+      ]}
     >
       {props.options.map((option) => (
         <Touchable key={option.value} {...getOptionProps(option.value)} style={styles.segment}>
@@ -87,6 +93,7 @@ export function ChipGroup<Value extends string>(props: SelectorProps<Value>) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: sizes.touchTarget / 2 },
+  wrapped: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   thumb: {
     flexGrow: 1,

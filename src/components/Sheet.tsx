@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/services';
@@ -11,11 +11,20 @@ import { Text } from './Text';
 type Props = Omit<SheetProps, 'size'> & {
   title: string;
   size?: SheetProps['size'];
+  /** The sheet has left the screen. Before that, iOS drops the presentation of another modal. */
+  onDismissed?(): void;
   children: ReactNode;
 };
 
+/** A native sheet unmounts its content when its closing animation ends. */
+function UnmountListener({ onUnmount }: { onUnmount(): void }) {
+  const notifyUnmount = useEffectEvent(onUnmount);
+  useEffect(() => () => notifyUnmount(), []);
+  return null;
+}
+
 /** A native sheet with a title. A `full` sheet's children scroll and pad themselves. */
-export function Sheet({ title, size = 'content', children, ...sheetProps }: Props) {
+export function Sheet({ title, size = 'content', onDismissed, children, ...sheetProps }: Props) {
   const { t } = useTranslation();
   const { Sheet: NativeSheet } = useServices().views;
   return (
@@ -31,6 +40,7 @@ export function Sheet({ title, size = 'content', children, ...sheetProps }: Prop
       ) : (
         <VStack style={styles.content}>{children}</VStack>
       )}
+      {onDismissed && <UnmountListener onUnmount={onDismissed} />}
     </NativeSheet>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  Children,
   useImperativeHandle,
   useRef,
   useState,
@@ -15,14 +16,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { spacing } from '@/theme';
 import { FieldError } from './FieldError';
 import { HStack } from './Stack';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
-
-/** The server's limit for any text. */
-const MAX_TEXT_LENGTH = 2000;
+import { useHasLargeText } from './use-large-text';
 
 export type TextFieldHandle = { focus(): void };
 
@@ -92,9 +92,15 @@ export function TextField({
   );
 }
 
-/** Puts fields side by side. Give each a `flex` style. */
+/** Puts fields side by side, or stacks them when the text is large. Give each a `flex` style. */
 export function FieldRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
+  const hasLargeText = useHasLargeText();
+  if (!hasLargeText) return <View style={styles.row}>{children}</View>;
+  return (
+    <View>
+      {Children.map(children, (child) => child && <View style={styles.row}>{child}</View>)}
+    </View>
+  );
 }
 
 const nextFieldProps = {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/settings';
 import type { FleetItem } from '@/domain/fleet';
@@ -7,8 +8,10 @@ import { Row, type RowProps } from '../Row';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
 
+type Props = RowProps & { item: FleetItem; badge?: ReactNode };
+
 /** A vehicle or trailer as its plate, or a driver as initials and name. */
-export function FleetItemRow({ item, label, ...rowProps }: RowProps & { item: FleetItem }) {
+export function FleetItemRow({ item, label, badge, ...rowProps }: Props) {
   if (item.kind === 'driver') {
     return (
       <Row
@@ -17,13 +20,16 @@ export function FleetItemRow({ item, label, ...rowProps }: RowProps & { item: Fl
         title={item.fullName}
         subtitle={label}
         isStrong
-      />
+      >
+        {badge && <HStack>{badge}</HStack>}
+      </Row>
     );
   }
   return (
     <Row {...rowProps} label={label}>
-      <HStack>
+      <HStack wraps style={styles.plate}>
         <PlateChip plate={item.plate} isTrailer={item.kind === 'trailer'} size="large" />
+        {badge}
       </HStack>
     </Row>
   );
@@ -45,6 +51,7 @@ function Initials({ name }: { name: string }) {
 }
 
 const styles = StyleSheet.create({
+  plate: { justifyContent: 'space-between' },
   circle: {
     width: 44,
     height: 44,

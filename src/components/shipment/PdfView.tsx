@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useAccount } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
 import { EmptyState, LoadingState } from '../EmptyState';
@@ -18,11 +19,13 @@ export function PdfView({ shipmentId, pdfKey }: { shipmentId: string; pdfKey: st
   if (pathQuery.data) return <PdfViewer key={pathQuery.data} path={pathQuery.data} />;
   if (pathQuery.isFetching) return <LoadingState message={t('shipments.documents.loading')} />;
   return (
-    <EmptyState
-      icon="cloud-download-outline"
-      title={t('shipments.documents.unavailableTitle')}
-      message={t('shipments.documents.unavailableMessage')}
-      action={{ label: t('common.retry'), onPress: pathQuery.refetch }}
-    />
+    <ScrollView nestedScrollEnabled contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        icon="cloud-download-outline"
+        title={t('shipments.documents.unavailableTitle')}
+        message={t('shipments.documents.unavailableMessage')}
+        action={{ label: t('common.retry'), onPress: pathQuery.refetch }}
+      />
+    </ScrollView>
   );
 }

@@ -50,11 +50,11 @@ export const shipments = {
     uploading: 'Uploading…',
     failed: 'Not uploaded yet; it is safe on this phone',
     refused: 'The server refused this document',
-    refusedMessage: 'It is safe on this phone. Reason: {{reason}}',
+    refusedMessage: 'It is safe on this phone. If it happens again, tell support: “{{reason}}”.',
     retry: 'Retry upload',
     conflict: 'Another phone changed this shipment first',
     conflictMessage:
-      'Its status is now “{{status}}”. What you recorded is kept under Details, with any signature.',
+      'Its status is now “{{status}}”. Check the plates under Details. What you recorded is kept there, with any signature.',
     dismiss: 'Understood',
   },
   actions: {
@@ -83,6 +83,8 @@ export const shipments = {
   closed: {
     title: 'This shipment is no longer on the road',
     message: 'It has been delivered or cancelled, so it cannot be changed.',
+    deliveryMessage:
+      'Its documents will not change, but this delivery and its signature are kept under Details.',
   },
   tabs: { label: 'View', qr: 'QR code', documents: 'Documents', details: 'Details' },
   documents: {

@@ -12,7 +12,7 @@ export const common: typeof english = {
   retry: 'Reintentar',
   search: 'Buscar',
   clearSearch: 'Borrar la búsqueda',
-  noResults: 'No hay nada con esa búsqueda',
+  noResults: 'Sin resultados',
   loading: 'Cargando',
   optional: 'Opcional',
   none: 'No',

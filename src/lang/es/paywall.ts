@@ -9,7 +9,7 @@ export const paywall: typeof english = {
       title: 'Envíos ilimitados',
       subtitle: 'Documento de control, carta de porte y CMR',
     },
-    offline: { title: 'Funciona sin cobertura', subtitle: 'Se sube cuando vuelve la señal' },
+    offline: { title: 'Funciona sin cobertura', subtitle: 'Se sube cuando vuelve la cobertura' },
     storage: {
       title: 'Guardado en la Unión Europea',
       subtitle: 'Lo que ya has emitido sigue siendo tuyo',

@@ -19,7 +19,7 @@ export const settings: typeof english = {
     message: 'Para volver a entrar necesitarás cobertura.',
     pendingMessage:
       'No se subirá nada hasta que vuelvas a entrar en este móvil como {{email}}. Mientras tanto, el QR de los documentos pendientes no funcionará.',
-    confirmPending: 'Cerrar igualmente',
+    confirmPending: 'Cerrar de todos modos',
     failed: 'No se ha podido cerrar la sesión. Vuelve a intentarlo.',
   },
   signOutOthers: {

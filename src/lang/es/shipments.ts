@@ -4,7 +4,7 @@ export const shipments: typeof english = {
   title: 'Envíos',
   newShipment: 'Nuevo envío',
   list: {
-    search: 'Población, cliente, matrícula o n.º',
+    search: 'Población, cliente o matrícula',
     filter: 'Estado',
     all: 'Todos',
     filters: {
@@ -18,7 +18,7 @@ export const shipments: typeof english = {
     emptyTitle: 'Aún no hay envíos',
     emptyMessage:
       'En cuatro pasos tienes el documento de control y la carta de porte, aunque no haya cobertura.',
-    noMatchTitle: 'No hay envíos así',
+    noMatchTitle: 'Ningún envío coincide',
     noMatchMessage: 'Prueba con otra palabra o con otro estado.',
     showAll: 'Ver todos',
     restoring: 'Recuperando tus envíos y tu flota…',
@@ -31,7 +31,7 @@ export const shipments: typeof english = {
   quota: {
     remaining_one: 'Te queda {{count}} envío gratis',
     remaining_other: 'Te quedan {{count}} envíos gratis',
-    exhausted: 'Has gastado los envíos gratis',
+    exhausted: 'Has agotado los envíos gratis',
     message: 'Suscríbete para seguir emitiendo sin límite.',
     action: 'Ver el plan',
   },
@@ -55,13 +55,14 @@ export const shipments: typeof english = {
       'Los agentes solo podrán descargarlo cuando se haya subido. Busca cobertura antes de salir.',
     outdatedLink: 'Hasta que se suba, el código QR da la versión anterior.',
     uploading: 'Subiendo…',
-    failed: 'Sigue sin subirse; está a salvo en este móvil',
+    failed: 'No se ha podido subir; está a salvo en este móvil',
     refused: 'El servidor ha rechazado este documento',
-    refusedMessage: 'Está a salvo en este móvil. Motivo: {{reason}}',
+    refusedMessage:
+      'Está a salvo en este móvil. Si se repite, pasa este detalle a soporte: «{{reason}}».',
     retry: 'Reintentar la subida',
     conflict: 'Otro móvil cambió este envío antes',
     conflictMessage:
-      'Ahora figura como «{{status}}». Lo que registraste se conserva en Datos, con su firma si la tenía.',
+      'Ahora figura como «{{status}}». Revisa las matrículas en Datos. Allí se conserva lo que registraste, con su firma si la tenía.',
     dismiss: 'Entendido',
   },
   actions: {
@@ -90,6 +91,8 @@ export const shipments: typeof english = {
   closed: {
     title: 'Este envío ya no está en ruta',
     message: 'Se ha entregado o anulado, y ya no admite cambios.',
+    deliveryMessage:
+      'Sus documentos no cambiarán, pero esta entrega y su firma se conservan en Datos.',
   },
   tabs: { label: 'Vista', qr: 'Código QR', documents: 'Documentos', details: 'Datos' },
   documents: {
@@ -110,7 +113,7 @@ export const shipments: typeof english = {
   },
   qr: {
     label: 'Código QR',
-    control: 'Documento de control',
+    control: 'Control (DeCA)',
     waybill: 'Verificación',
     image: 'Código QR: {{name}}',
   },

@@ -4,7 +4,7 @@ export const signIn: typeof english = {
   welcome: {
     title: 'Tu documento de control, listo en el muelle',
     message: 'Emite el DeCA y la carta de porte firmada desde el móvil, aunque no haya cobertura.',
-    freeOffer: 'Los {{count}} primeros envíos, gratis y sin tarjeta.',
+    freeOffer: 'Los {{count}} primeros envíos son gratis.',
     useEmail: 'Continuar con el correo',
     usePasskey: 'Entrar con llave de acceso',
     terms: 'Condiciones',
@@ -21,15 +21,15 @@ export const signIn: typeof english = {
   email: {
     title: 'Tu correo',
     message:
-      'Te enviaremos un código. No hay contraseña, y si el correo es nuevo se crea la cuenta.',
+      'Te enviaremos un código, sin contraseñas. Si es tu primera vez, te creamos la cuenta.',
     label: 'Correo electrónico',
     placeholder: 'nombre@empresa.es',
     submit: 'Enviar código',
   },
   code: {
-    title: 'Mira tu correo',
+    title: 'Revisa tu correo',
     sentTo: 'Hemos enviado un código de seis cifras a',
-    validity: 'Vale durante 10 minutos.',
+    validity: 'Caduca en 10 minutos.',
     checking: 'Comprobando el código…',
     resend: 'Enviar otro código',
     resent: 'Te hemos enviado otro código',

@@ -6,7 +6,7 @@ export const stops: typeof english = {
   distance: 'km {{distanceKm}}',
   arrival: 'llegas hacia las {{time}}',
   arrivalOnDay: 'llegada {{day}} hacia las {{time}}',
-  kinds: { all: 'Todo', parking: 'Parking', restaurant: 'Restaurantes', hotel: 'Hoteles' },
+  kinds: { all: 'Todas', parking: 'Parking', restaurant: 'Restaurantes', hotel: 'Hoteles' },
   unnamed: { parking: 'Parking de camiones', restaurant: 'Restaurante', hotel: 'Hotel' },
   filter: {
     kind: 'Tipo de parada',
@@ -23,7 +23,7 @@ export const stops: typeof english = {
   },
   secure: 'Vigilado',
   truckEntrance: 'Entrada de camiones',
-  secureWithEntrance: 'Vigilado · con entrada',
+  secureWithEntrance: 'Vigilado · entrada de camiones',
   entranceUnknown: 'Entrada sin localizar',
   security: {
     certified: 'Certificado',
@@ -39,7 +39,7 @@ export const stops: typeof english = {
   navigateTo: 'Cómo llegar a {{name}}',
   leadsToEntrance: 'El navegador te lleva a la entrada de camiones.',
   leadsToSite: 'Solo se conoce la ubicación del sitio, no su entrada.',
-  noMapsApp: 'No se pudo abrir ninguna app de mapas. Instala una y vuelve a intentarlo.',
+  noMapsApp: 'No se ha podido abrir ninguna app de mapas. Instala una y vuelve a intentarlo.',
   searching: 'Buscando paradas en la ruta',
   searchWithin: 'Buscar a {{radiusKm}} km',
   method:
@@ -56,7 +56,7 @@ export const stops: typeof english = {
     create: 'Nuevo envío',
   },
   offline: {
-    title: 'Necesita conexión',
+    title: 'Hace falta conexión',
     message: 'Las paradas se cargarán cuando vuelva la cobertura.',
   },
   error: {

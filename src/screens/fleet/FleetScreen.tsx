@@ -57,7 +57,7 @@ function FleetList({ kind }: { kind: FleetItemKind }) {
           <FleetItemRow
             key={item.id}
             item={item}
-            trailing={item.id === defaultId && <Badge label={t('fleet.default')} />}
+            badge={item.id === defaultId && <Badge label={t('fleet.default')} />}
             onPress={() => setEditor({ item })}
           />
         ))}

@@ -14,6 +14,7 @@ import { ShipmentLoader, type ShipmentProps } from '@/components/shipment/Shipme
 import { useDocuments } from '@/components/shipment/use-documents';
 import { VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/use-large-text';
 import { useAccount } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
 import { formatAdrLine } from '@/domain/adr/line';
@@ -30,7 +31,7 @@ const DOCUMENT_TITLES = {
   waybill: 'Carta de porte internacional (CMR)',
 };
 
-const MAX_QR_HEIGHT_RATIO = 0.45;
+const QR_HEIGHT_RATIOS = { ready: 0.45, underBanner: 0.34 };
 
 export function InspectionScreen() {
   return <ShipmentLoader content={Inspection} />;
@@ -51,6 +52,10 @@ function Inspection({ shipment, summary }: ShipmentProps) {
     }, [account, display]),
   );
 
+  const buttonStyle = useHasLargeText() ? styles.stackedButton : styles.button;
+  const isReady =
+    shipment.status !== 'cancelled' && summary.uploadedVersion >= shipment.events.length;
+  const maxQrSize = height * (isReady ? QR_HEIGHT_RATIOS.ready : QR_HEIGHT_RATIOS.underBanner);
   const kind = getPrimaryDocumentKind(shipment);
   const totalWeightKg = getTotalWeightKg(shipment.goods);
   const adrLines = new Set(shipment.goods.flatMap((line) => formatAdrLine(line) ?? []));
@@ -73,7 +78,7 @@ function Inspection({ shipment, summary }: ShipmentProps) {
         <QrCode
           shipment={shipment}
           kind={kind}
-          size={Math.min(width - 2 * spacing.margin, height * MAX_QR_HEIGHT_RATIO)}
+          size={Math.min(width - 2 * spacing.margin, maxQrSize)}
         />
         <CurrentPlates shipment={shipment} size="large" style={styles.plates} />
         <VStack gap={2}>
@@ -98,13 +103,13 @@ function Inspection({ shipment, summary }: ShipmentProps) {
           variant="secondary"
           label={t('shipments.documents.controlPdf')}
           onPress={() => openPdf('control')}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           variant="secondary"
           label={t('shipments.documents.waybillPdf')}
           onPress={() => openPdf('waybill')}
-          style={styles.button}
+          style={buttonStyle}
         />
       </ScreenFooter>
     </Screen>
@@ -150,5 +155,6 @@ function ReadinessBanner({ shipment, summary: { uploadedVersion } }: ShipmentPro
 const styles = StyleSheet.create({
   plates: { justifyContent: 'center' },
   adrLines: { alignItems: 'center' },
+  stackedButton: { width: '100%' },
   button: { flex: 1, paddingHorizontal: spacing.sm },
 });

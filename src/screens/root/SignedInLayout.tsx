@@ -1,14 +1,12 @@
 import { Stack } from 'expo-router';
-import { useAccountState } from '@/contexts/account';
+import { useNeedsProfile } from './use-needs-profile';
 
 export function SignedInLayout() {
-  // Until the first download ends, a missing carrier may still be on the server.
-  const needsProfile = useAccountState((state) => !state.fleet.carrier && !state.isRestoring);
+  const needsProfile = useNeedsProfile();
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={!needsProfile} redirectTo="profile-setup">
-        <Stack.Screen name="(tabs)" />
-      </Stack.Protected>
+      {/* An anchor cannot be guarded, so TabsLayout redirects to the profile setup. */}
+      <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={needsProfile} redirectTo="(tabs)">
         <Stack.Screen name="profile-setup" />
       </Stack.Protected>

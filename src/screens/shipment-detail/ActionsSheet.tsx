@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRouter, type Href } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -17,6 +18,7 @@ export function ActionsSheet({ shipment, ...sheet }: Props) {
   const router = useRouter();
   const { dialogs, haptics } = useServices();
   const account = useAccount();
+  const pendingNavigation = useRef<() => void>(undefined);
   const { id, number } = shipment;
   const isOnRoad = shipment.status === 'issued';
 
@@ -40,12 +42,17 @@ export function ActionsSheet({ shipment, ...sheet }: Props) {
   }
 
   function openRoute(method: 'push' | 'replace', href: Href) {
+    pendingNavigation.current = () => router[method](href);
     sheet.onClose();
-    router[method](href);
+  }
+
+  function runPendingNavigation() {
+    pendingNavigation.current?.();
+    pendingNavigation.current = undefined;
   }
 
   return (
-    <Sheet {...sheet} title={number}>
+    <Sheet {...sheet} title={number} onDismissed={runPendingNavigation}>
       <Card>
         <Row
           icon="qr-code-outline"

@@ -58,7 +58,6 @@ export function DocumentsTab({ shipment }: { shipment: IssuedShipment }) {
         />
         <IconButton
           icon="expand"
-          variant="primary"
           label={t('shipments.documents.open')}
           onPress={() => openPdf(kind)}
           style={styles.expand}

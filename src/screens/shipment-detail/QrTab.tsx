@@ -12,7 +12,7 @@ import { useDateFormat } from '@/components/use-date-format';
 import { getEventTime, getPrimaryDocumentKind } from '@/domain/lifecycle';
 import { spacing, type ColorName } from '@/theme';
 
-const MAX_QR_SIZE = 270;
+const MAX_QR_SIZE = 230;
 const EVENT_COLORS = {
   issued: 'info',
   vehicleChanged: 'info',
@@ -95,22 +95,22 @@ function TimelineStep({
       aria-label={`${title}, ${detail ?? t(doneColor ? 'common.done' : 'shipments.events.pending')}`}
     >
       <Icon name={doneColor ? doneIcon : 'ellipse-outline'} color={doneColor ?? 'textSecondary'} />
-      <Text
-        variant={doneColor ? 'bodyStrong' : 'body'}
-        color={doneColor ? 'text' : 'textSecondary'}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <Text variant="label" color="textSecondary" style={styles.detail}>
-        {detail}
-      </Text>
+      <HStack wraps gap={0} style={styles.texts}>
+        <Text
+          variant={doneColor ? 'bodyStrong' : 'body'}
+          color={doneColor ? 'text' : 'textSecondary'}
+        >
+          {title}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {detail}
+        </Text>
+      </HStack>
     </HStack>
   );
 }
 
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
-  detail: { maxWidth: '50%', textAlign: 'right' },
+  texts: { flex: 1, justifyContent: 'space-between', columnGap: spacing.sm },
 });

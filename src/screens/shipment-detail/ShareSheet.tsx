@@ -9,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import type { ShipmentProps } from '@/components/shipment/ShipmentLoader';
 import { useDocuments } from '@/components/shipment/use-documents';
 import { useServices } from '@/contexts/services';
+import { useColors } from '@/contexts/settings';
 import { formatRoute } from '@/domain/history';
 import { getQrUrl } from '@/domain/lifecycle';
 import type { DocumentKind } from '@/domain/types';
@@ -21,6 +22,7 @@ export function ShareSheet({
   ...sheet
 }: ShipmentProps & { isOpen: boolean; onClose(): void }) {
   const { t } = useTranslation();
+  const colors = useColors();
   const { sharing } = useServices();
   const { getDocumentName, sharePdf } = useDocuments(shipment);
 
@@ -48,7 +50,11 @@ export function ShareSheet({
         leading={<IconCircle name={icon} />}
         title={title}
         subtitle={subtitle}
-        trailing={isSharing && <ActivityIndicator />}
+        trailing={
+          isSharing && (
+            <ActivityIndicator color={colors.textSecondary} aria-label={t('common.loading')} />
+          )
+        }
         isStrong
         hasChevron={false}
         onPress={() => share.isPending || share.mutate(choice)}

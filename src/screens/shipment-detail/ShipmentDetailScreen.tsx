@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StatusBadge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
+import { FadeIn } from '@/components/FadeIn';
 import { FormScrollView } from '@/components/FormScrollView';
 import { Screen, ScreenFooter, useGoBack } from '@/components/Screen';
 import { SegmentedControl } from '@/components/Selectors';
@@ -12,6 +13,7 @@ import { ShipmentLoader, type ShipmentProps } from '@/components/shipment/Shipme
 import { SyncBanner } from '@/components/shipment/SyncBanner';
 import { HStack, VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/use-large-text';
 import { useAccount } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
 import { formatRoute } from '@/domain/history';
@@ -36,8 +38,11 @@ function ShipmentDetail({ shipment, summary }: ShipmentProps) {
   const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('qr');
   const [openSheet, setOpenSheet] = useState<'actions' | 'share'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_FOOTER_ICONS;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_FOOTER_ICONS;
+  const hasLargeText = useHasLargeText();
   const isOnRoad = shipment.status === 'issued';
+  const shareAction = { label: t('shipments.actions.share'), onPress: () => setOpenSheet('share') };
 
   return (
     <Screen>
@@ -55,11 +60,11 @@ function ShipmentDetail({ shipment, summary }: ShipmentProps) {
           onPress={() => setOpenSheet('actions')}
         />
       </HStack>
-      <Text color="textSecondary" isCentered numberOfLines={2} style={styles.route}>
-        {formatRoute(shipment.origin.town, shipment.destination.town)}
-      </Text>
       <View style={styles.fill}>
         <FormScrollView>
+          <Text color="textSecondary" isCentered style={styles.route}>
+            {formatRoute(shipment.origin.town, shipment.destination.town)}
+          </Text>
           {summary.hasConflict && <ConflictBanner shipment={shipment} />}
           <SyncBanner summary={summary} />
           <SegmentedControl
@@ -68,19 +73,23 @@ function ShipmentDetail({ shipment, summary }: ShipmentProps) {
             value={tab}
             onChange={setTab}
           />
-          {tab === 'qr' && <QrTab shipment={shipment} summary={summary} />}
-          {tab === 'documents' && <DocumentsTab shipment={shipment} />}
-          {tab === 'details' && <DetailsTab shipment={shipment} />}
+          <FadeIn key={tab} style={styles.tab}>
+            {tab === 'qr' && <QrTab shipment={shipment} summary={summary} />}
+            {tab === 'documents' && <DocumentsTab shipment={shipment} />}
+            {tab === 'details' && <DetailsTab shipment={shipment} />}
+          </FadeIn>
         </FormScrollView>
       </View>
       <ScreenFooter>
-        <Button
-          variant="secondary"
-          icon={isWide ? 'share-outline' : undefined}
-          label={t('shipments.actions.share')}
-          onPress={() => setOpenSheet('share')}
-          style={styles.share}
-        />
+        {hasLargeText ? (
+          <IconButton icon="share-outline" {...shareAction} style={styles.shareIcon} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon={isWide ? 'share-outline' : undefined}
+            {...shareAction}
+          />
+        )}
         {isOnRoad ? (
           <Button
             label={t('shipments.actions.deliver')}
@@ -129,6 +138,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { alignItems: 'flex-start', paddingHorizontal: spacing.margin, paddingTop: spacing.md },
   verdict: { flex: 1, alignItems: 'center', paddingTop: spacing.md },
-  route: { paddingHorizontal: spacing.margin, paddingBottom: spacing.sm, flexShrink: 0 },
-  share: { maxWidth: '50%' },
+  route: { marginTop: -spacing.sm },
+  tab: { gap: spacing.lg },
+  shareIcon: { alignSelf: 'center' },
 });

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Badge, StatusBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -9,6 +10,7 @@ import { PlateChip, UnPanel } from '@/components/Plates';
 import { HStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useHasLargeText } from '@/components/use-large-text';
 import { useAccount, useAccountState } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
 import { useColors, useLanguage } from '@/contexts/settings';
@@ -20,6 +22,7 @@ import { joinParts } from '@/domain/text';
 import { formatTime } from '@/domain/time';
 import { radius, spacing } from '@/theme';
 import { SwipeableRow, type SwipeAction } from './SwipeableRow';
+import { useFadeOut, type FadeOut } from './use-fade-out';
 
 const MAX_UN_PANELS = 2;
 
@@ -29,11 +32,12 @@ export const ShipmentRow = memo(function ShipmentRow({ summary, quotaCount }: Pr
   const { t } = useTranslation();
   const router = useRouter();
   const colors = useColors();
-  const swipeAction = useSwipeAction(summary);
   const { id, status } = summary;
+  const { fadeStyle, fadeOutBefore } = useFadeOut(id);
+  const swipeAction = useSwipeAction(summary, fadeOutBefore);
   return (
     <SwipeableRow rowId={id} action={swipeAction}>
-      <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <Animated.View style={[styles.card, fadeStyle, { backgroundColor: colors.surface }]}>
         <Touchable
           onPress={() => router.push(status === 'draft' ? `/wizard/${id}` : `/shipment/${id}`)}
           accessibilityActions={[{ name: 'swipeAction', label: swipeAction.label }]}
@@ -52,12 +56,15 @@ export const ShipmentRow = memo(function ShipmentRow({ summary, quotaCount }: Pr
             style={styles.inspectButton}
           />
         )}
-      </View>
+      </Animated.View>
     </SwipeableRow>
   );
 });
 
-function useSwipeAction({ id, status }: ShipmentSummary): SwipeAction {
+function useSwipeAction(
+  { id, status }: ShipmentSummary,
+  fadeOutBefore: FadeOut['fadeOutBefore'],
+): SwipeAction {
   const { t } = useTranslation();
   const router = useRouter();
   const { dialogs } = useServices();
@@ -71,8 +78,10 @@ function useSwipeAction({ id, status }: ShipmentSummary): SwipeAction {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed)
-      await account.deleteDraft(id).catch(() => dialogs.showToast(t('common.saveFailed')));
+    if (!isConfirmed) return;
+    await fadeOutBefore(() => account.deleteDraft(id)).catch(() =>
+      dialogs.showToast(t('common.saveFailed')),
+    );
   }
 
   if (status === 'draft')
@@ -94,6 +103,7 @@ function RowContent({ summary, quotaCount }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { clock } = useServices();
+  const hasLargeText = useHasLargeText();
   const draftPlate = useAccountState(
     (state) => state.fleet.vehicles.find(({ id }) => id === summary.vehicleId)?.plate,
   );
@@ -118,14 +128,14 @@ function RowContent({ summary, quotaCount }: Props) {
 
   return (
     <>
-      <HStack style={styles.titleRow}>
-        <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
+      <View style={hasLargeText ? styles.titleColumn : styles.titleRow}>
+        <Text variant="bodyStrong" style={styles.title}>
           {originTown || destinationTown
             ? formatRoute(originTown, destinationTown)
             : t('shipments.list.untitledDraft')}
         </Text>
         <StatusBadge status={summary.status} />
-      </HStack>
+      </View>
       <Text variant="label" color="textSecondary" numberOfLines={3}>
         {description}
       </Text>
@@ -174,8 +184,14 @@ function SyncLabel({ syncState }: { syncState: SyncState }) {
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderCurve: 'continuous' },
   summary: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  titleRow: { alignItems: 'flex-start' },
-  title: { flex: 1, paddingVertical: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  titleColumn: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
+  title: { marginVertical: 2 },
   chips: { paddingTop: spacing.sm },
   syncLabel: { marginLeft: 'auto' },
   inspectButton: { marginHorizontal: spacing.lg, marginBottom: 14, marginTop: -2 },

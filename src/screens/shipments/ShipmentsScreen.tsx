@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { DocumentIllustration } from '@/components/DocumentIllustration';
 import { EmptyState, LoadingState } from '@/components/EmptyState';
 import { TabScreen, TabScrollView } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { ChipGroup } from '@/components/Selectors';
 import { VStack } from '@/components/Stack';
+import { useHasLargeText } from '@/components/use-large-text';
 import { useAccount, useAccountState } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
 import type { StatusFilter } from '@/domain/history';
 import { FREE_SHIPMENT_COUNT } from '@/domain/quota';
-import { floatingShadow, spacing } from '@/theme';
+import { floatingShadow, sizes, spacing } from '@/theme';
 import { AccountNotices } from './AccountNotices';
 import { ShipmentList } from './ShipmentList';
 
@@ -59,6 +60,8 @@ function History() {
   const { useTabBarInset } = useServices().views;
   const tabBarInset = useTabBarInset();
   const newShipmentAction = useNewShipmentAction();
+  // With large text the label would cover a whole row.
+  const NewShipmentButton = useHasLargeText() ? IconButton : Button;
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<StatusFilter>('all');
   const filters = [
@@ -92,7 +95,8 @@ function History() {
         bottomInset={tabBarInset}
         onClearFilters={clearFilters}
       />
-      <Button
+      <NewShipmentButton
+        variant="primary"
         {...newShipmentAction}
         style={[styles.floatingButton, { bottom: tabBarInset + spacing.md }]}
       />
@@ -135,5 +139,11 @@ function NoHistory() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: { paddingHorizontal: spacing.margin },
-  floatingButton: { position: 'absolute', right: spacing.margin, boxShadow: floatingShadow },
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.margin,
+    minWidth: sizes.button,
+    minHeight: sizes.button,
+    boxShadow: floatingShadow,
+  },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -56,14 +56,6 @@ export function SwipeableRow({ rowId, action, children }: Props) {
       containerStyle={styles.container}
     >
       {children}
-      {/* A tap on a swiped row closes it and does not open the shipment. */}
-      {isOpen && (
-        <Pressable
-          aria-hidden
-          onPress={() => swipeable.current?.close()}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
     </Swipeable>
   );
 }

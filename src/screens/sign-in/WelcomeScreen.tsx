@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DocumentIllustration } from '@/components/DocumentIllustration';
@@ -14,11 +14,14 @@ import { FREE_SHIPMENT_COUNT } from '@/domain/quota';
 import { spacing } from '@/theme';
 import { usePasskeySignIn } from './use-sign-in';
 
+const MIN_HEIGHT_WITH_ILLUSTRATION = 720;
+
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { expiredSession } = useSession();
   const passkeySignIn = usePasskeySignIn();
+  const { height, fontScale } = useWindowDimensions();
   const { failure } = passkeySignIn;
   return (
     <Screen>
@@ -26,14 +29,8 @@ export function WelcomeScreen() {
         <Text variant="heading" style={styles.brand}>
           Arriero
         </Text>
-        <View style={styles.illustration}>
-          <DocumentIllustration height={expiredSession || failure ? 160 : 230} />
-        </View>
-        <VStack gap={spacing.sm}>
-          <Text variant="largeTitle">{t('signIn.welcome.title')}</Text>
-          <Text color="textSecondary">{t('signIn.welcome.message')}</Text>
-        </VStack>
-        {expiredSession ? (
+        {failure && <Banner tone="error" title={t(`signIn.errors.${failure}`)} />}
+        {expiredSession && (
           <Banner
             tone="warning"
             title={t('signIn.expired.title')}
@@ -46,34 +43,44 @@ export function WelcomeScreen() {
                 : t('signIn.expired.message')
             }
           />
-        ) : (
-          <Text variant="labelStrong">
-            {t('signIn.welcome.freeOffer', { count: FREE_SHIPMENT_COUNT })}
-          </Text>
         )}
-        {failure && <Banner tone="error" title={t(`signIn.errors.${failure}`)} />}
-        <VStack gap={spacing.sm}>
-          <Button
-            label={t('signIn.welcome.useEmail')}
-            onPress={() => router.push('/sign-in/email')}
-          />
-          {passkeySignIn.isSupported && (
-            <Button
-              variant="secondary"
-              icon="key-outline"
-              label={t('signIn.welcome.usePasskey')}
-              isLoading={passkeySignIn.isPending}
-              onPress={passkeySignIn.run}
-            />
+        <View style={styles.illustration}>
+          {height / fontScale >= MIN_HEIGHT_WITH_ILLUSTRATION && (
+            <DocumentIllustration height={height * (expiredSession || failure ? 0.17 : 0.26)} />
           )}
-          <LegalLinks />
+        </View>
+        <VStack gap={spacing.sm}>
+          <Text variant="largeTitle">{t('signIn.welcome.title')}</Text>
+          <Text color="textSecondary">{t('signIn.welcome.message')}</Text>
+          {!expiredSession && (
+            <Text variant="labelStrong">
+              {t('signIn.welcome.freeOffer', { count: FREE_SHIPMENT_COUNT })}
+            </Text>
+          )}
         </VStack>
       </FormScrollView>
+      <VStack gap={spacing.sm} style={styles.actions}>
+        <Button
+          label={t('signIn.welcome.useEmail')}
+          onPress={() => router.push('/sign-in/email')}
+        />
+        {passkeySignIn.isSupported && (
+          <Button
+            variant="secondary"
+            icon="key-outline"
+            label={t('signIn.welcome.usePasskey')}
+            isLoading={passkeySignIn.isPending}
+            onPress={passkeySignIn.run}
+          />
+        )}
+        <LegalLinks />
+      </VStack>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.margin, paddingTop: spacing.sm },
   brand: { paddingTop: spacing.md },
   illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });
