@@ -1,6 +1,6 @@
 import type { Billing, PurchaseResult, Receipt } from '@/services';
 
-export const BILLING_OUTCOMES = ['succeed', 'refuse', 'unreachable'] as const;
+export const BILLING_OUTCOMES = ['succeed', 'refuse', 'unreachable', 'unavailable'] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 export type FakeBilling = Billing & {
@@ -14,12 +14,15 @@ export type FakeBilling = Billing & {
 export function createFakeBilling(createId: () => string): FakeBilling {
   function getFailure(): PurchaseResult | undefined {
     if (billing.outcome === 'succeed') return undefined;
-    return { status: billing.outcome === 'refuse' ? 'refused' : 'unreachable' };
+    return { status: billing.outcome === 'refuse' ? 'refused' : billing.outcome };
   }
 
   const billing: FakeBilling = {
     outcome: 'succeed',
-    getPlan: async () => (billing.receipt ? 'paid' : 'free'),
+    async getPlan() {
+      if (billing.outcome === 'unavailable') return 'unavailable';
+      return billing.receipt ? 'paid' : 'free';
+    },
     async purchase() {
       const failure = getFailure();
       if (failure) return failure;

@@ -35,6 +35,7 @@ export function createSharing(files: Files): Sharing {
       link.click();
     },
     shareText: async (text) => dialogs.showToast(text),
+    deleteSharedFiles: () => Promise.resolve(),
   };
 }
 

@@ -1,11 +1,21 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { create } from 'zustand';
 import type { Dialogs } from '@/services';
-import { floatingShadow, palettes, radius, sizes, spacing, typography } from '@/theme';
+import {
+  floatingShadow,
+  maxFontScale,
+  palettes,
+  radius,
+  sizes,
+  spacing,
+  typography,
+} from '@/theme';
 import { useDisplayState } from './display';
 import { Overlay } from './views/Overlay';
 
 const TOAST_DURATION_MS = 3500;
+/** The system's dialogs scroll when the text is large, and these do not. */
+const TEXT_PROPS = { maxFontSizeMultiplier: maxFontScale.title };
 
 type Question = Parameters<Dialogs['confirmAction']>[0] & { resolve(answer: boolean): void };
 
@@ -35,7 +45,9 @@ export function DialogHost() {
         onPress={() => answerQuestion(answer)}
         style={[styles.button, { backgroundColor: colors.surfaceRaised }]}
       >
-        <Text style={[typography.bodyStrong, { color, textAlign: 'center' }]}>{label}</Text>
+        <Text {...TEXT_PROPS} style={[typography.bodyStrong, { color, textAlign: 'center' }]}>
+          {label}
+        </Text>
       </Pressable>
     );
   }
@@ -54,8 +66,13 @@ export function DialogHost() {
             aria-label={question.title}
             style={[styles.dialog, { backgroundColor: colors.surface }]}
           >
-            <Text style={[typography.bodyStrong, { color: colors.text }]}>{question.title}</Text>
-            <Text style={[typography.label, styles.message, { color: colors.textSecondary }]}>
+            <Text {...TEXT_PROPS} style={[typography.bodyStrong, { color: colors.text }]}>
+              {question.title}
+            </Text>
+            <Text
+              {...TEXT_PROPS}
+              style={[typography.label, styles.message, { color: colors.textSecondary }]}
+            >
               {question.message}
             </Text>
             {renderButton(
@@ -69,6 +86,7 @@ export function DialogHost() {
       )}
       {toast && (
         <Text
+          {...TEXT_PROPS}
           role="status"
           style={[styles.toast, { color: colors.background, backgroundColor: colors.text }]}
         >

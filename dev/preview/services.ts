@@ -15,6 +15,7 @@ import { dialogs } from './dialogs';
 import { display } from './display';
 import { PREVIEW_PATHS } from './paths';
 import { createFiles, createKeyValueStore } from './storage';
+import type { TestSetup } from './test-bridge';
 import { DateTimePicker } from './views/DateTimePicker';
 import { PdfViewer } from './views/PdfViewer';
 import { RouteMap } from './views/RouteMap';
@@ -32,7 +33,10 @@ const fetchThroughProxy: typeof fetch = async (input, init) => {
   return fetch(PREVIEW_PATHS.api + pathname + search, { method, headers, signal, body });
 };
 
-export function createPreviewServices(clockOffsetMs = 0): Services {
+export function createPreviewServices({
+  clockOffsetMs = 0,
+  hasMap = true,
+}: Partial<TestSetup> = {}): Services {
   const files = createFiles((input, init) => services.fetch(input, init));
   const services: Services = applyControls({
     config: {
@@ -59,7 +63,14 @@ export function createPreviewServices(clockOffsetMs = 0): Services {
     haptics: { playFeedback: noop },
     display,
     links,
-    views: { Tabs, useTabBarInset, Sheet, DateTimePicker, PdfViewer, RouteMap },
+    views: {
+      Tabs,
+      useTabBarInset,
+      Sheet,
+      DateTimePicker,
+      PdfViewer,
+      RouteMap: hasMap ? RouteMap : undefined,
+    },
   });
   return services;
 }

@@ -3,6 +3,8 @@ import type { Controls } from '../controls';
 export type TestSetup = {
   controls: Partial<Controls>;
   clockOffsetMs: number;
+  fontScale: number;
+  hasMap?: boolean;
   /** The preview signs in with it before the first render. */
   session?: { token: string; isRestored?: boolean };
 };

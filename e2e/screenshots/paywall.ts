@@ -32,3 +32,10 @@ test('purchase', async ({ app, page, t, capture }) => {
   await page.getByText(t('paywall.active.restoredTitle')).waitFor();
   await capture('restored');
 });
+
+test('store unavailable', async ({ app, page, t, capture }) => {
+  await app.setControls({ billingOutcome: 'unavailable' });
+  await app.openSignedIn({ shipments: createIssuedShipments(10), path: '/paywall' });
+  await page.getByText(t('paywall.unavailable.title')).waitFor();
+  await capture('store-unavailable');
+});

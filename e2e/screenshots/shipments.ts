@@ -2,6 +2,7 @@ import { samples } from '@dev/samples';
 import { createIssuedShipments } from '@dev/seed';
 import { createSampleDraft } from '@dev/sample-draft';
 import { expect, test } from '../support';
+import { failUploads } from '../support/fail-uploads';
 import { changeVehicle, swipeRow } from '../support/shipment-actions';
 
 const history = [
@@ -18,13 +19,25 @@ test('empty', async ({ app, page, t, capture }) => {
   await capture('empty');
 });
 
+test('loading', async ({ app, page, t, capture }) => {
+  const account = await app.createAccount();
+  await app.openAccount(account);
+  await expect(page.getByText(t('shipments.list.emptyTitle'))).toBeVisible();
+  // The history is loaded from the list of stored keys, which now never arrives.
+  await page.addInitScript(() => {
+    IDBObjectStore.prototype.getAllKeys = () => ({}) as IDBRequest<IDBValidKey[]>;
+  });
+  await app.open();
+  await expect(page.getByRole('heading', { name: t('shipments.title') })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('loading');
+});
+
 test('list, filters and search', async ({ app, page, t, capture }) => {
   await app.openSignedIn({ shipments: history });
   const row = page.getByRole('button', { name: /Tarragona/ });
   await expect(row).toBeVisible();
   await capture('list');
-  await swipeRow(row);
-  await capture('swipe-to-duplicate');
   for (const status of ['draft', 'issued', 'delivered', 'cancelled'] as const) {
     await page.getByRole('radio', { name: t(`shipments.list.filters.${status}`) }).click();
     await capture(`filter-${status}`);
@@ -32,6 +45,16 @@ test('list, filters and search', async ({ app, page, t, capture }) => {
   await page.getByRole('searchbox').fill('Vigo');
   await expect(page.getByText(t('shipments.list.noMatchTitle'))).toBeVisible();
   await capture('no-match');
+});
+
+test('swipe to duplicate', async ({ app, page, t, capture }) => {
+  await app.openSignedIn({ shipments: [samples.dangerousGoods, samples.delivered] });
+  await swipeRow(page.getByRole('button', { name: /Tarragona/ }));
+  const duplicateButton = page.getByRole('button', { name: t('shipments.actions.duplicate') });
+  await expect(duplicateButton).toBeVisible();
+  await capture('swipe-to-duplicate');
+  await duplicateButton.click();
+  await expect(page).toHaveURL(/wizard/);
 });
 
 test('sync states', async ({ app, page, t, capture }) => {
@@ -50,6 +73,9 @@ test('sync states', async ({ app, page, t, capture }) => {
   });
   await expect(page.getByText(t('shipments.syncState.uploading'), { exact: true })).toBeVisible();
   await capture('uploading');
+
+  await failUploads(app, t);
+  await capture('upload-failed');
 });
 
 test('upload refused', async ({ app, page, t, capture }) => {
@@ -104,6 +130,21 @@ test('phone storage full', async ({ app, page, t, capture }) => {
     .click();
   await expect(page.getByText(t('shipments.storage.fullTitle'))).toBeVisible();
   await capture('storage-full');
+});
+
+test('error boundary', async ({ app, page, t, capture }) => {
+  await app.openSignedIn({ shipments: [samples.national] });
+  const row = page.getByRole('button', { name: /2027-0001/ });
+  await expect(row).toBeVisible();
+  // The shipment's screen reads the time zone while it renders.
+  await page.evaluate(() => {
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => {
+      throw new Error('Injected render failure');
+    };
+  });
+  await row.click();
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await capture('error-boundary');
 });
 
 test('unknown route', async ({ app, page, t, capture }) => {

@@ -55,6 +55,12 @@ test('stops: location denied, then signal lost', async ({ app, page, t, capture 
   await capture('offline-with-results');
 });
 
+test('stops: without a map', async ({ app, page, capture }) => {
+  await app.openSignedIn({ shipments: [trip], path: '/stops', hasMap: false });
+  await waitForText(page, PARKING_NAME);
+  await capture('no-map');
+});
+
 test('stops: no trip', async ({ app, page, t, capture }) => {
   await app.openSignedIn({ path: '/stops' });
   await waitForText(page, t('stops.noTrip.title'));

@@ -28,6 +28,8 @@ type LaunchOptions = {
   path?: string;
   /** False starts the app before it has downloaded the account, as on a new phone. */
   isRestored?: boolean;
+  /** False launches a build that has no Mapbox token. */
+  hasMap?: boolean;
 };
 
 type AppContext = { page: Page; stack: Stack; variant: Variant; t: TFunction };
@@ -39,7 +41,11 @@ export function createEmail(): string {
 /** Prepares `page` to run the preview as a phone, and returns the helpers that drive it. */
 export async function attachApp({ page, stack, variant, t }: AppContext) {
   const startedAt = new Date(shiftDatesToToday(SAMPLE_NOW));
-  const setup: TestSetup = { controls: {}, clockOffsetMs: startedAt.getTime() - Date.now() };
+  const setup: TestSetup = {
+    controls: {},
+    clockOffsetMs: startedAt.getTime() - Date.now(),
+    fontScale: variant.fontScale,
+  };
   const uncaughtErrors: string[] = [];
   page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
   await page.exposeFunction('getTestSetup', () => setup);
@@ -79,6 +85,7 @@ export async function attachApp({ page, stack, variant, t }: AppContext) {
 
   async function openAccount({ token }: { token: string }, options: LaunchOptions = {}) {
     setup.session = { token, isRestored: options.isRestored };
+    setup.hasMap = options.hasMap;
     await open(options.path);
   }
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
-import type { Page, TestInfo } from '@playwright/test';
+import { expect, type Page, type TestInfo } from '@playwright/test';
 import { SCREENSHOT_DIRECTORY } from '@dev/stack/paths';
+import { findScreenProblems } from './screen-checks';
 
 /** Layout callbacks and JavaScript animations, which Playwright cannot wait for. */
 const SETTLE_MS = 350;
@@ -17,7 +18,7 @@ function measureHiddenHeight(): number {
   return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
 }
 
-/** Writes `build/screenshots/<feature>/<name>.<variant>.png`. */
+/** Writes `build/screenshots/<feature>/<name>.<variant>.png`, and checks the screen. */
 export async function captureScreenshot(
   page: Page,
   testInfo: TestInfo,
@@ -37,5 +38,6 @@ export async function captureScreenshot(
     path: path.join(SCREENSHOT_DIRECTORY, feature, `${name}.${testInfo.project.name}.png`),
     animations: 'disabled',
   });
+  expect.soft(await findScreenProblems(page), `${feature}/${name}`).toEqual([]);
   if (viewport) await page.setViewportSize(viewport);
 }

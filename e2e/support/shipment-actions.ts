@@ -4,16 +4,22 @@ import type { TFunction } from 'i18next';
 import type { DocumentKind } from '@/domain/types';
 import { drawSignature } from './gestures';
 
-/** Drags a list row to the left, which reveals its action. */
+const SWIPE_STEP_COUNT = 12;
+const SWIPE_STEP_LENGTH = 12;
+
+/** Swipes a list row to the left, which reveals its action. A mouse drag would end in a click. */
 export async function swipeRow(row: Locator): Promise<void> {
-  await row.hover();
+  await row.hover({ position: { x: 200, y: 20 } });
   const box = await row.boundingBox();
   if (!box) throw new Error('The row has no bounding box');
-  const { mouse } = row.page();
-  await mouse.move(box.x + box.width - 30, box.y + 40);
-  await mouse.down();
-  await mouse.move(box.x + box.width - 200, box.y + 40, { steps: 12 });
-  await mouse.up();
+  const devTools = await row.page().context().newCDPSession(row.page());
+  for (let index = 0; index <= SWIPE_STEP_COUNT; index += 1) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + 200 - index * SWIPE_STEP_LENGTH, y: box.y + 20 }],
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Chooses `name` in the actions sheet of the open shipment. */

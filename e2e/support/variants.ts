@@ -8,12 +8,15 @@ export type Variant = {
   /** The safe area in portrait. */
   insets: { top: number; bottom: number };
   hasLongNames: boolean;
+  /** The system's text size setting. */
+  fontScale: number;
 };
 
 const PHONE = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 34 },
   hasLongNames: false,
+  fontScale: 1,
 };
 
 export const VARIANTS = {
@@ -27,5 +30,7 @@ export const VARIANTS = {
     viewport: { width: 320, height: 640 },
     insets: { top: 24, bottom: 16 },
     hasLongNames: true,
+    fontScale: 1,
   },
+  'large-text': { ...PHONE, language: 'es', colorScheme: 'light', fontScale: 2 },
 } satisfies Record<string, Variant>;

@@ -51,7 +51,7 @@ function TabBar({ tabs, selectedName }: TabsProps & { selectedName?: string }) {
             style={[styles.tab, isSelected && { backgroundColor: colors.surfaceRaised }]}
           >
             <TabIcon name={name} isSelected={isSelected} />
-            <Text numberOfLines={1} style={styles.label}>
+            <Text allowFontScaling={false} numberOfLines={1} style={styles.label}>
               {label}
             </Text>
           </Touchable>
