@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { DraftShipment } from '@/domain/types';
 import { createSampleDraft } from '../sample-draft';
+import { samples } from '../samples';
 import { advanceTime, renderApp, type RenderAppOptions, type TestApp } from './render-app';
 
 // These drive the English screens.
@@ -78,4 +79,32 @@ export async function drawStroke(start: Position, ...positions: Position[]) {
 export async function signOnPad() {
   await drawStroke([100, 150], [200, 50], [300, 150], [500, 60]);
   await pressButton('Accept');
+}
+
+/** Opens a duplicate or a correction of the national sample. */
+export async function openCopy(query: 'duplicateOf' | 'corrects', options: RenderAppOptions = {}) {
+  const app = await renderApp({
+    shipments: [samples.national],
+    initialUrl: `/wizard/new?${query}=${samples.national.id}`,
+    ...options,
+  });
+  await findStep(4);
+  return app;
+}
+
+export async function signAsBoth() {
+  await pressButton('Sign');
+  await signOnPad();
+  await signOnPad();
+}
+
+export function listIssued(app: TestApp) {
+  return app
+    .getAccount()
+    .store.getState()
+    .summaries.filter(({ status }) => status !== 'draft');
+}
+
+export function waitForDetail(app: TestApp) {
+  return waitFor(() => expect(app.getPathname()).toMatch(/^\/shipment\//), { timeout: 30_000 });
 }

@@ -110,7 +110,6 @@ test('signing', async ({ app, page, t, capture }) => {
   const account = await app.createAccount({ shipments: [samples.dangerousGoods] });
   await app.openAccount(account, { path: `/wizard/new?duplicateOf=${account.shipments[0]?.id}` });
   await waitForStep(4);
-  await getField(t('wizard.summary.fillingDegree')).fill('92');
   await capture('duplicate', FULL);
 
   await getButton(t('signature.signAs.sender')).click();
@@ -118,6 +117,10 @@ test('signing', async ({ app, page, t, capture }) => {
   await capture('pad-empty');
   await drawAs('sender');
   await capture('pad-drawn');
+  await getButton(t('common.close')).last().click();
+  await page.getByRole('alertdialog').waitFor();
+  await capture('pad-confirm-discard');
+  await getButton(t('common.discard.cancel')).click();
   await page.getByRole('checkbox').click();
   await getButton(t('signature.accept')).click();
   await capture('pad-name-missing');
@@ -147,6 +150,14 @@ test('needs attention', async ({ app, page, t, capture }) => {
   await app.open('/wizard/5d1c1f0e-7a44-4d0b-8c10-0000000000ff');
   await page.getByText(t('wizard.notFound.title')).waitFor();
   await capture('not-found');
+});
+
+test('correction', async ({ app, page, t, capture }) => {
+  const original = { ...samples.national, loadingAt: '2027-01-09T17:00:00.000Z' };
+  const account = await app.createAccount({ shipments: [original] });
+  await app.openAccount(account, { path: `/wizard/new?corrects=${account.shipments[0]?.id}` });
+  await page.getByText(t('wizard.correction.loadingMovedTitle')).waitFor();
+  await capture('correction-later-day', FULL);
 });
 
 test('issuing', async ({ app, page, t, capture }) => {

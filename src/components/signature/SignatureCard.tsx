@@ -21,14 +21,17 @@ type Props = {
   signature?: Signature;
   /** Without it the card only shows the signature. */
   onSign?(): void;
+  /** For a screen whose main button signs too. */
+  isSecondary?: boolean;
 };
 
 /** The whole card is the button, so that it can be hit with a glove. */
-export function SignatureCard({ role, signerName, signature, onSign }: Props) {
+export function SignatureCard({ role, signerName, signature, onSign, isSecondary }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const timeZone = useServices().clock.getTimeZone();
   const name = signature?.signerName ?? signerName;
+  const actionColor = isSecondary ? 'text' : 'background';
   const style = [
     styles.card,
     signature
@@ -72,9 +75,11 @@ export function SignatureCard({ role, signerName, signature, onSign }: Props) {
         </View>
       )}
       {!signature && onSign && (
-        <HStack style={[styles.action, { backgroundColor: colors.text }]}>
-          <Icon name="create-outline" size={20} color="background" />
-          <Text variant="bodyStrong" color="background">
+        <HStack
+          style={[styles.action, { backgroundColor: isSecondary ? colors.surface : colors.text }]}
+        >
+          <Icon name="create-outline" size={20} color={actionColor} />
+          <Text variant="bodyStrong" color={actionColor}>
             {t('signature.sign')}
           </Text>
         </HStack>

@@ -20,6 +20,11 @@ export function needsQuantity(line: DraftGoodsLine): boolean {
   return !(line.adr.isEmptyUncleaned && hasDangerousGoods([line]));
 }
 
+/** A vehicle usually carries exactly one package of these types. */
+export function isWholeLoad(packagingType: DraftGoodsLine['packagingType']): boolean {
+  return packagingType === 'bulk' || packagingType === 'tank' || packagingType === 'container';
+}
+
 function toPlace(place: DraftPlace): Place {
   return { ...place, postalCode: formatPostalCode(place.postalCode, place.countryCode) };
 }

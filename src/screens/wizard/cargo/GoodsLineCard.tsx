@@ -10,7 +10,7 @@ import { Row, SwitchRow } from '@/components/Row';
 import { HStack } from '@/components/Stack';
 import { FieldRow, TextField } from '@/components/TextField';
 import { useLanguage } from '@/contexts/settings';
-import { needsQuantity, toGoodsLine } from '@/domain/draft/content';
+import { isWholeLoad, needsQuantity, toGoodsLine } from '@/domain/draft/content';
 import { applyEarlierGoods, findSuggestions, type Suggestions } from '@/domain/draft/suggestions';
 import { PACKAGING_TYPES } from '@/domain/packaging';
 import type { DraftGoodsLine, DraftShipment, GoodsLine, PackagingType } from '@/domain/types';
@@ -24,9 +24,6 @@ import { useUnfolded } from '../fields/use-unfolded';
 import { getSubsection, useFields, type FormSection } from '../form/form-section';
 import { OtherQuantityFields } from './OtherQuantityFields';
 import { useGoodsSummary } from './use-goods-summary';
-
-/** A vehicle usually carries one of these, so choosing one fills an empty package count. */
-const WHOLE_LOAD_TYPES: PackagingType[] = ['bulk', 'tank', 'container'];
 
 type Props = {
   section: FormSection<DraftGoodsLine>;
@@ -61,7 +58,7 @@ export const GoodsLineCard = memo(function GoodsLineCard(props: Props) {
   const setLine = (nextLine: DraftGoodsLine) => actions.setValue(section.path, nextLine);
 
   function setPackagingType(packagingType: PackagingType) {
-    const packages = line.packages || (WHOLE_LOAD_TYPES.includes(packagingType) ? '1' : '');
+    const packages = line.packages || (isWholeLoad(packagingType) ? '1' : '');
     setLine({ ...line, packagingType, packages });
   }
 

@@ -6,7 +6,7 @@ import { HStack } from '@/components/Stack';
 import { useColors, useLanguage } from '@/contexts/settings';
 import { hasDangerousGoods } from '@/domain/adr/draft';
 import { formatAdrLine } from '@/domain/adr/line';
-import { needsQuantity, toGoodsLine } from '@/domain/draft/content';
+import { isWholeLoad, needsQuantity, toGoodsLine } from '@/domain/draft/content';
 import { joinParts } from '@/domain/text';
 import type { DraftGoodsLine, DraftShipment } from '@/domain/types';
 import { radius, spacing } from '@/theme';
@@ -27,10 +27,11 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
   const colors = useColors();
   const { formatPackages } = useGoodsSummary();
   const line = section.values;
-  const weightBinding = useFields(section).bindText('weightKg');
+  const { bindText } = useFields(section);
   const amountBinding = useFields(getSubsection(section, 'otherQuantity')).bindText('amount');
   const adrFields = useFields(getSubsection(section, 'adr'));
   const [hasOtherQuantity] = useState(line.otherQuantity.amount !== '');
+  const [hasPackageCount] = useState(!isWholeLoad(line.packagingType) || line.packages !== '1');
   const goods = toGoodsLine(line, scope, language);
   const fieldProps = {
     returnKeyType: 'done' as const,
@@ -38,24 +39,27 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
   };
 
   const isDangerousTank = hasDangerousGoods([line]) && line.packagingType === 'tank';
-  // A weight alone sits beside the description, which keeps both signatures on the screen.
-  const isSingleRow = !hasOtherQuantity && !goods.unNumber;
 
   return (
-    <View style={isSingleRow && styles.singleRow}>
-      <View style={isSingleRow && styles.description}>
-        <Row
-          title={goods.description || t('wizard.goods.title')}
-          subtitle={joinParts([formatPackages(goods), formatAdrLine(goods)])}
-          isStrong
-          hasChevron={!isSingleRow}
-          onPress={onEdit}
-        />
-      </View>
+    <View>
+      <Row
+        title={goods.description || t('wizard.goods.title')}
+        subtitle={joinParts([formatPackages(goods), formatAdrLine(goods)])}
+        isStrong
+        onPress={onEdit}
+      />
       {needsQuantity(line) && (
-        <HStack wraps style={[styles.fields, isSingleRow && styles.singleField]}>
+        <HStack wraps style={styles.fields}>
+          {hasPackageCount && (
+            <NumberField
+              {...bindText('packages')}
+              {...fieldProps}
+              label={t('wizard.goods.packages')}
+              keyboardType="number-pad"
+            />
+          )}
           <NumberField
-            {...weightBinding}
+            {...bindText('weightKg')}
             {...fieldProps}
             label={t('wizard.goods.weight')}
             unit="kg"
@@ -88,9 +92,6 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  singleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  description: { flex: 3 },
   fields: { alignItems: 'stretch', paddingBottom: spacing.md },
-  singleField: { flex: 2, paddingTop: 6, paddingBottom: 6 },
   field: { flexGrow: 1, flexBasis: 98, borderRadius: radius.inset, paddingHorizontal: 10 },
 });

@@ -3,47 +3,23 @@ import { createSignedDraft } from '@dev/sample-draft';
 import { samples } from '@dev/samples';
 import { createDangerousLine } from '@dev/samples/variants';
 import { sampleFleet } from '@dev/seed';
-import { advanceTime, renderApp, type RenderAppOptions, type TestApp } from '@dev/testing';
+import { advanceTime, renderApp, type RenderAppOptions } from '@dev/testing';
 import {
   fillField,
   findStep,
   getField,
+  listIssued,
   loadStoredDrafts,
+  openCopy,
   openDraft,
   pressButton,
-  signOnPad,
+  signAsBoth,
+  waitForDetail,
 } from '@dev/testing/wizard';
 
-const { national, delivered, cancelled } = samples;
+const { national, delivered } = samples;
 const openSignedDraft = (options?: RenderAppOptions) => openDraft(createSignedDraft(), options);
 const countSignatures = () => screen.queryAllByText(/^Signed \d/).length;
-
-async function openCopy(query: string, options: RenderAppOptions = {}) {
-  const app = await renderApp({
-    shipments: [national],
-    initialUrl: `/wizard/new?${query}=${national.id}`,
-    ...options,
-  });
-  await findStep(4);
-  return app;
-}
-
-async function signAsBoth() {
-  await pressButton('Sign');
-  await signOnPad();
-  await signOnPad();
-}
-
-function listIssued(app: TestApp) {
-  return app
-    .getAccount()
-    .store.getState()
-    .summaries.filter(({ status }) => status !== 'draft');
-}
-
-function waitForDetail(app: TestApp) {
-  return waitFor(() => expect(app.getPathname()).toMatch(/^\/shipment\//), { timeout: 30_000 });
-}
 
 describe('duplicate', () => {
   it('acceptance check 10: Duplicate on a delivered shipment opens step 4, dated today and unsigned', async () => {
@@ -62,8 +38,9 @@ describe('duplicate', () => {
     expect(screen.queryByRole('button', { name: 'Issue' })).toBeNull();
   });
 
-  it('issues with the weight corrected in place and the signers’ names prefilled', async () => {
+  it('issues with the quantities corrected in place and the signers’ names prefilled', async () => {
     const app = await openCopy('duplicateOf');
+    await fillField('Packages', '21');
     await fillField('Weight (kg)', '23 950');
     await signAsBoth();
 
@@ -73,7 +50,7 @@ describe('duplicate', () => {
     expect(
       await app.getAccount().loadShipment(app.getPathname().split('/')[2] ?? ''),
     ).toMatchObject({
-      goods: [{ weightKg: 23950 }],
+      goods: [{ packages: 21, weightKg: 23950 }],
       signatures: [
         { role: 'sender', signerName: 'Jordi Vila' },
         { role: 'driver', signerName: 'Marta Ibáñez Roca' },
@@ -125,50 +102,6 @@ describe('duplicate', () => {
 
     expect(screen.getByText(/VACÍO, SIN LIMPIAR/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Weight (kg)')).toBeNull();
-  });
-});
-
-describe('correction', () => {
-  it('says that the loading date moved on a later day', async () => {
-    await openCopy('corrects', { now: '2027-01-11T07:00:00Z' });
-
-    expect(await screen.findByText(/It was 10\/01\/2027/)).toBeOnTheScreen();
-  });
-
-  it.each([delivered, cancelled])('says that the original is already $status', async (original) => {
-    await openDraft({ correctsShipmentId: original.id }, { shipments: [original] });
-
-    expect(
-      await screen.findByText(`Shipment ${original.number} is already ${original.status}`),
-    ).toBeOnTheScreen();
-    expect(screen.queryByText(/stays valid/)).toBeNull();
-  });
-
-  it('cancels the replacement of an original that was already corrected', async () => {
-    const events = cancelled.events.map((event) =>
-      event.type === 'cancelled' ? { ...event, replacedByNumber: national.number } : event,
-    );
-    const app = await openDraft(
-      { correctsShipmentId: cancelled.id, signatures: national.signatures },
-      { shipments: [{ ...cancelled, events }, national] },
-    );
-    expect(await screen.findByText(/already corrected, so this one replaces/)).toBeOnTheScreen();
-
-    await pressButton('Issue');
-
-    await waitForDetail(app);
-    expect(listIssued(app).filter(({ status }) => status === 'issued')).toHaveLength(1);
-  });
-
-  it('cancels the original only once it is issued', async () => {
-    const app = await openCopy('corrects');
-    await signAsBoth();
-    expect(await app.getAccount().loadShipment(national.id)).toMatchObject({ status: 'issued' });
-
-    await pressButton('Issue');
-
-    await waitForDetail(app);
-    expect(await app.getAccount().loadShipment(national.id)).toMatchObject({ status: 'cancelled' });
   });
 });
 

@@ -93,6 +93,7 @@ export function SignaturesStep({
           role={role}
           signerName={signerNames[role][0]}
           signature={findSignature(draft, role)}
+          isSecondary
           onSign={() => onChangeSigningRole(role)}
         />
       ))}

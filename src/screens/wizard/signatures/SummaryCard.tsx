@@ -21,7 +21,7 @@ const MAX_LISTED_LINES = 4;
 export function isEditedInSummary(path: string, draft: DraftShipment): boolean {
   return (
     draft.goods.length <= MAX_LISTED_LINES &&
-    /^goods\.\d+\.(weightKg|otherQuantity|adr\.fillingDegreePercent)/.test(path)
+    /^goods\.\d+\.(packages|weightKg|otherQuantity|adr\.fillingDegreePercent)/.test(path)
   );
 }
 
