@@ -119,6 +119,7 @@ export function SignatureForm({
           <TextField
             {...fieldProps}
             label={t('signature.signerName')}
+            placeholder={t('signature.signerNamePlaceholder')}
             value={typedName}
             error={visibleErrors?.name}
             autoCapitalize="words"

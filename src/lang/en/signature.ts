@@ -11,6 +11,7 @@ export const signature = {
   signedAt: 'Signed {{time}}',
   notSigned: 'Not signed yet',
   signerName: 'Name of the signer',
+  signerNamePlaceholder: 'Full name',
   nameRequired: 'Enter the name',
   canvas: 'Signing area',
   signHere: 'Sign here with your finger',

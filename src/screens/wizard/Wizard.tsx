@@ -148,6 +148,6 @@ export function Wizard({ initialDraft, isStored, original }: WizardProps) {
 }
 
 const styles = StyleSheet.create({
-  locked: { pointerEvents: 'none', opacity: 0.5 },
+  locked: { pointerEvents: 'none' },
   titleRow: { justifyContent: 'space-between' },
 });

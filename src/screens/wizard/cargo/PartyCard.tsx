@@ -82,9 +82,11 @@ export function PartyCard({ section, role, suggestions }: Props) {
         {...taxIdBinding}
         label={t('wizard.cargo.taxId')}
         aria-label={`${label}: ${t('wizard.cargo.taxId')}`}
-        placeholder={
-          role === getShipperRole(section.values) ? undefined : t('wizard.cargo.taxIdHint')
-        }
+        placeholder={t(
+          role === getShipperRole(section.values)
+            ? 'wizard.cargo.taxIdExample'
+            : 'wizard.cargo.taxIdHint',
+        )}
         autoCapitalize="characters"
         maxLength={40}
         onBlur={() => {

@@ -93,6 +93,7 @@ export function AdrEntryForm({
           {...fieldProps}
           name="fillingDegreePercent"
           label={t('dangerousGoods.fields.fillingDegree')}
+          placeholder="0"
           keyboardType="decimal-pad"
         />
       )}

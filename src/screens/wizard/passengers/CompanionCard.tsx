@@ -24,6 +24,7 @@ export function CompanionCard({ section, suggestions, onRemove }: Props) {
         <TextField
           {...bindText('name')}
           label={t('wizard.passengers.companionName')}
+          placeholder={t('wizard.passengers.companionNamePlaceholder')}
           autoCapitalize="words"
           autoFocus={activePath === 'name'}
           maxLength={200}
@@ -51,6 +52,7 @@ export function CompanionCard({ section, suggestions, onRemove }: Props) {
       <TextField
         {...bindText('idNumber')}
         label={t('fleet.idNumber')}
+        placeholder={t('common.optional')}
         autoCapitalize="characters"
         returnKeyType="done"
         maxLength={30}

@@ -75,11 +75,6 @@ export function SignaturesStep({
       {draft.correctsShipmentId && (
         <CorrectionNotice form={form} correctedId={draft.correctsShipmentId} />
       )}
-      <SummaryCard
-        section={form.getSection(STEPS.cargo)}
-        content={content}
-        onEditStep={onEditStep}
-      />
       {clearReason && (
         <Banner
           tone="warning"
@@ -87,6 +82,11 @@ export function SignaturesStep({
           message={t(`wizard.signaturesCleared.${clearReason}`)}
         />
       )}
+      <SummaryCard
+        section={form.getSection(STEPS.cargo)}
+        content={content}
+        onEditStep={onEditStep}
+      />
       {SIGNER_ROLES.map((role) => (
         <SignatureCard
           key={role}
