@@ -13,6 +13,8 @@ const LAYERS = [
   ['domain'],
 ];
 
+const APP_PATHS = ['./src', './index.tsx', './plugins', './app.config.ts'];
+
 const toPaths = (directories) => directories.map((directory) => `./src/${directory}`);
 
 const importZones = [
@@ -28,9 +30,20 @@ const importZones = [
     message: 'Only entry points import adapters. Use useServices().',
   },
   {
-    target: ['./src', './index.tsx', './plugins', './app.config.ts'],
-    from: ['./dev', './e2e', './server'],
+    target: APP_PATHS,
+    from: ['./dev', './e2e'],
     message: 'The release must build without this directory.',
+  },
+  {
+    target: APP_PATHS,
+    from: './server',
+    except: ['./src/shared-domain'],
+    message: 'The app bundles only server/src/shared-domain.',
+  },
+  {
+    target: toPaths([...LAYERS.slice(0, -1).flat(), 'adapters', 'lang']),
+    from: './server/src/shared-domain',
+    message: 'Import the shared rules through src/domain.',
   },
 ];
 

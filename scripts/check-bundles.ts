@@ -5,9 +5,8 @@ import { runQuietly } from '@dev/stack/run-command';
 
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 7_000_000;
-// The app and the server share one bundled ADR table.
 const DEVELOPMENT_SOURCE_PATTERN =
-  /^\/(dev|e2e|bench|scripts)\/|^\/server\/(?!src\/adr\/bundled\/)|^\/src\/.*\.test\.tsx?$/;
+  /^\/(dev|e2e|bench|scripts)\/|^\/server\/(?!src\/shared-domain\/)|^\/src\/.*\.test\.tsx?$/;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 
 function findProblems(platform: string): string[] {

@@ -18,10 +18,12 @@ const PUBLIC_OPERATIONS = [
 const LATER = '2099-01-01T00:00:00.000Z';
 
 const operations = Object.entries(openApi.paths).flatMap(([path, methods]) =>
-  Object.entries<{ security?: object[] }>(methods).map(([method, { security = [] }]) => ({
-    name: `${method.toUpperCase()} ${path}`,
-    isSignedIn: security.length > 0,
-  })),
+  Object.entries<{ security?: object[]; responses: object }>(methods).map(
+    ([method, { security = [] }]) => ({
+      name: `${method.toUpperCase()} ${path}`,
+      isSignedIn: security.length > 0,
+    }),
+  ),
 );
 const signedInOperations = operations.filter((it) => it.isSignedIn).map(({ name }) => name);
 

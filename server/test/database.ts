@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { runMigrations } from '../src/database/migrate.ts';
 
-export type TestDatabase = { url: string; drop: () => Promise<void> };
+type TestDatabase = { url: string; drop: () => Promise<void> };
 
 async function runAdminStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(databaseUrl);

@@ -46,5 +46,3 @@ export async function startServerProcess(databaseUrl: string, entry = PRODUCTION
   }
   return { url, pid: Number(child.pid), kill, [Symbol.asyncDispose]: kill };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

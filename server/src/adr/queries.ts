@@ -2,7 +2,7 @@ import type { Queryable } from '../database/pool.ts';
 import type { AdrVariant } from './schemas.ts';
 import type { SpanishName } from './spanish-names.ts';
 
-export type AdrImport = { edition: string; variants: AdrVariant[]; spanishNames: SpanishName[] };
+type AdrImport = { edition: string; variants: AdrVariant[]; spanishNames: SpanishName[] };
 
 /** Returns a value that changes with each import, or undefined before the first. */
 export async function getImportRevision(database: Queryable): Promise<string | undefined> {

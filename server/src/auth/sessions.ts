@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Queryable } from '../database/pool.ts';
 import { HttpError } from '../errors.ts';
 
-export type Session = { userId: string; accountId: string };
+type Session = { userId: string; accountId: string };
 
 declare module 'fastify' {
   interface FastifyRequest {

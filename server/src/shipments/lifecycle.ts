@@ -5,7 +5,7 @@ import { isKnownTimeZone } from './time.ts';
 
 const MUTABLE_FIELDS = new Set(['status', 'updatedAt', 'events', 'rejectedEvents']);
 
-export type Conflict = { code: string; message: string; field: string };
+type Conflict = { code: string; message: string; field: string };
 
 function isFinalEvent(event: ShipmentEvent) {
   return event.type === 'delivered' || event.type === 'cancelled';
