@@ -20,13 +20,25 @@ type Props = {
   title: string;
   submitLabel: string;
   isDirty: boolean;
+  /** Lets the event be submitted after another phone has closed the shipment. It is then kept unapplied. */
+  canSubmitWhenClosed?: boolean;
+  onDiscard?(): void;
   /** Returns the event, or undefined after showing the form's errors. */
   createEvent(): EventInput | undefined;
   children: ReactNode;
 };
 
 /** A screen whose fields add a version to a shipment on the road. */
-export function EventForm({ shipment, title, submitLabel, isDirty, createEvent, children }: Props) {
+export function EventForm({
+  shipment,
+  title,
+  submitLabel,
+  isDirty,
+  canSubmitWhenClosed,
+  onDiscard,
+  createEvent,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const account = useAccount();
@@ -38,6 +50,7 @@ export function EventForm({ shipment, title, submitLabel, isDirty, createEvent, 
   const allowRemoval = usePreventRemove(isDirty && !isLeaving, async ({ repeat }) => {
     // A version that is being printed is stored whatever the answer.
     if (submission.isPending || !(await confirmDiscard())) return;
+    onDiscard?.();
     setIsLeaving(true);
     repeat();
   });
@@ -59,6 +72,7 @@ export function EventForm({ shipment, title, submitLabel, isDirty, createEvent, 
   });
 
   const isClosed = shipment.status !== 'issued' && !submission.isPending && !isLeaving;
+  const isDisabled = isClosed && !canSubmitWhenClosed;
   return (
     <Screen>
       <ScreenHeader leading="back" title={shipment.number} />
@@ -77,15 +91,17 @@ export function EventForm({ shipment, title, submitLabel, isDirty, createEvent, 
             <Banner
               tone="warning"
               title={t('shipments.closed.title')}
-              message={t('shipments.closed.message')}
+              message={t(
+                isDisabled ? 'shipments.closed.message' : 'shipments.closed.deliveryMessage',
+              )}
             />
           )}
-          {submission.isError && !isClosed && (
+          {submission.isError && !isDisabled && (
             <Banner tone="error" title={t('shipments.eventFailed')} />
           )}
           <Button
             label={submitLabel}
-            isDisabled={isClosed}
+            isDisabled={isDisabled}
             isLoading={submission.isPending}
             onPress={submission.mutate}
           />

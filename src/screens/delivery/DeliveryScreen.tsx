@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { DateField } from '@/components/DateField';
+import { LoadingState } from '@/components/EmptyState';
 import { FieldError } from '@/components/FieldError';
 import { Row, SwitchRow } from '@/components/Row';
+import { Screen, ScreenHeader } from '@/components/Screen';
 import { EventForm } from '@/components/shipment/EventForm';
 import { ShipmentLoader, type ShipmentProps } from '@/components/shipment/ShipmentLoader';
 import { SignatureCard } from '@/components/signature/SignatureCard';
@@ -28,19 +30,44 @@ import { joinParts } from '@/domain/text';
 const SIGNER_HISTORY_LIMIT = 200;
 
 export function DeliveryScreen() {
-  return <ShipmentLoader content={DeliveryForm} />;
+  return <ShipmentLoader content={SignedDeliveryLoader} />;
 }
 
-function DeliveryForm({ shipment }: ShipmentProps) {
+/** Restores a form that was signed before the app was closed or the session expired. */
+function SignedDeliveryLoader({ shipment }: ShipmentProps) {
+  const account = useAccount();
+  const [stored, setStored] = useState<{ values?: DeliveryValues }>();
+  useEffect(() => {
+    account.loadSignedDelivery(shipment.id).then(
+      (values) => setStored({ values }),
+      () => setStored({}),
+    );
+  }, [account, shipment.id]);
+
+  if (stored) return <DeliveryForm shipment={shipment} signedValues={stored.values} />;
+  return (
+    <Screen>
+      <ScreenHeader leading="back" title={shipment.number} />
+      <LoadingState />
+    </Screen>
+  );
+}
+
+type FormProps = Pick<ShipmentProps, 'shipment'> & { signedValues?: DeliveryValues };
+
+function DeliveryForm({ shipment, signedValues }: FormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { clock, dialogs } = useServices();
+  const account = useAccount();
   const signerNames = useSignerNames(shipment.recipient.name);
-  const [values, setValues] = useState<DeliveryValues>({
-    deliveredAt: clock.getNow().toISOString(),
-    hasReservations: false,
-    note: '',
-  });
+  const [values, setValues] = useState<DeliveryValues>(
+    signedValues ?? {
+      deliveredAt: clock.getNow().toISOString(),
+      hasReservations: false,
+      note: '',
+    },
+  );
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSigning, setIsSigning] = useState(false);
   const { signature, hasReservations } = values;
@@ -62,6 +89,14 @@ function DeliveryForm({ shipment }: ShipmentProps) {
       return createDeliveryEvent({ ...values, signature });
   }
 
+  /** The other fields are locked while there is a signature, so this stores every change. */
+  function changeSignature(newSignature: DeliveryValues['signature']) {
+    changeValues({ signature: newSignature });
+    account
+      .saveSignedDelivery(shipment.id, newSignature && { ...values, signature: newSignature })
+      .catch(() => dialogs.showToast(t('common.saveFailed')));
+  }
+
   async function confirmClearSignature() {
     const isConfirmed = await dialogs.confirmAction({
       title: t('shipments.delivery.clearSignatureTitle'),
@@ -70,7 +105,7 @@ function DeliveryForm({ shipment }: ShipmentProps) {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) changeValues({ signature: undefined });
+    if (isConfirmed) changeSignature(undefined);
   }
 
   return (
@@ -79,6 +114,8 @@ function DeliveryForm({ shipment }: ShipmentProps) {
       title={t('shipments.actions.deliver')}
       submitLabel={t('shipments.delivery.submit')}
       isDirty={Boolean(signature || values.note)}
+      canSubmitWhenClosed
+      onDiscard={() => changeSignature(undefined)}
       createEvent={createEvent}
     >
       <Card>
@@ -147,7 +184,7 @@ function DeliveryForm({ shipment }: ShipmentProps) {
           signerNameSuggestions={signerNames}
           summary={joinParts([load, formatRoute(shipment.origin.town, shipment.destination.town)])}
           onAccept={(accepted) => {
-            changeValues({ signature: accepted });
+            changeSignature(accepted);
             setIsSigning(false);
           }}
           onClose={() => setIsSigning(false)}
