@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
+import { resolveTimeZone } from '@/domain/time-zone';
 import type { Language } from '@/domain/types';
 import type { AppConfig, Clock } from '@/services';
 
@@ -35,5 +36,5 @@ export function createConfig({ allowsHttpUrls }: Pick<AppConfig, 'allowsHttpUrls
 
 export const clock: Clock = {
   getNow: () => new Date(),
-  getTimeZone: () => getCalendars()[0].timeZone ?? 'Europe/Madrid',
+  getTimeZone: () => resolveTimeZone(getCalendars()[0].timeZone, new Date().getTimezoneOffset()),
 };
