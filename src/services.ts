@@ -31,7 +31,11 @@ export type AppConfig = {
   allowsHttpUrls: boolean;
 };
 
-export type Clock = { getNow(): Date; getTimeZone(): string };
+export type Clock = {
+  getNow(): Date;
+  /** Returns an IANA name that both Intl and the server accept. */
+  getTimeZone(): string;
+};
 
 /** The part of AsyncStorage that the app uses. */
 export type KeyValueStore = {
@@ -69,6 +73,8 @@ export type Printer = { printHtml(html: string): Promise<Uint8Array> };
 export type Sharing = {
   shareFile(file: { path: string; fileName: string; mimeType: string }): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes the copies that `shareFile` left in the cache. */
+  deleteSharedFiles(): Promise<void>;
 };
 
 export type Crypto = {

@@ -115,6 +115,7 @@ export function createMemorySharing() {
   const sharing: Sharing = {
     shareFile: async (file) => void sharedFiles.push(file),
     shareText: async (text) => void sharedTexts.push(text),
+    deleteSharedFiles: async () => void sharedFiles.splice(0),
   };
   return { ...sharing, sharedFiles, sharedTexts };
 }

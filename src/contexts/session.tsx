@@ -32,9 +32,9 @@ export function useSessionContext(): Session {
 }
 
 export function useSession() {
-  const { store, signIn, signOut, eraseAccount, createDownloadRequest } = useSessionContext();
+  const { store, signIn, signOut, deleteAccount, createDownloadRequest } = useSessionContext();
   const { status, expiredSession } = useStore(store);
-  return { status, expiredSession, signIn, signOut, eraseAccount, createDownloadRequest };
+  return { status, expiredSession, signIn, signOut, deleteAccount, createDownloadRequest };
 }
 
 /** Returns the API client, which adds the token, a timeout and the handling of a 401. */

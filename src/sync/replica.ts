@@ -23,6 +23,7 @@ export type SyncServices = Pick<
   | 'secureStore'
   | 'files'
   | 'printer'
+  | 'sharing'
   | 'crypto'
   | 'network'
 >;

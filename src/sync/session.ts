@@ -4,10 +4,12 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient, createAuthHeaders } from '@/api/client';
 import { renderDocuments } from '@/documents/render-documents';
 import { parseJson } from '@/domain/json-schema';
+import { createAccountStorage } from '@/storage/account-storage';
 import { openAccount, type OpenAccount } from './account';
+import { createDeletionRequestStore } from './deletion-request';
 import { enrollDevice, getDeviceIdKey } from './enrollment';
 import type { SyncServices } from './replica';
-import type { SessionState } from './types';
+import type { DeletionResult, SessionState } from './types';
 
 const SESSION_KEY = 'session';
 
@@ -18,6 +20,8 @@ function createSession(services: SyncServices) {
   const { secureStore, config } = services;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   const mutex = new Mutex();
+  const deletion = createDeletionRequestStore(secureStore);
+  const api = createApiClient({ services, getToken: () => token, onUnauthorized: expireSession });
   let account: OpenAccount | undefined;
   let token: string | undefined;
   let retainCount = 0;
@@ -43,10 +47,47 @@ function createSession(services: SyncServices) {
     await account?.stopSync();
   }
 
+  async function eraseDeviceData(accountId: string) {
+    await services.sharing.deleteSharedFiles();
+    await secureStore.removeItem(getDeviceIdKey(accountId));
+    await deletion.removeRequest();
+  }
+
+  async function eraseAccount(deletedAccount: OpenAccount) {
+    await stopAccount();
+    try {
+      await deletedAccount.eraseData();
+      await eraseDeviceData(deletedAccount.store.getState().accountId);
+      await secureStore.removeItem(SESSION_KEY);
+    } finally {
+      store.setState({ status: 'signedOut', expiredSession: undefined });
+    }
+  }
+
+  /** A 401 after an unanswered deletion can also be a revoked token, so unsent data must stay. */
+  async function eraseIfDeletionRequested(refusedAccount: OpenAccount): Promise<boolean> {
+    const { accountId } = await deletion.readRequest();
+    if (accountId !== refusedAccount.store.getState().accountId) return false;
+    if (await refusedAccount.hasUnsentData()) return false;
+    await eraseAccount(refusedAccount);
+    return true;
+  }
+
+  /** An address gets a new account only after its previous one was deleted. */
+  async function settleDeletionRequest(signedInAccount: OpenAccount) {
+    const { accountId, email } = signedInAccount.store.getState();
+    const request = await deletion.readRequest();
+    if (!request.accountId || request.email !== email) return;
+    if (request.accountId === accountId) return deletion.removeRequest();
+    await createAccountStorage(services, request.accountId).eraseAll();
+    await eraseDeviceData(request.accountId);
+  }
+
   function expireSession(refusedToken: string) {
     void mutex.runExclusive(async () => {
       if (!account || refusedToken !== token) return;
       await stopAccount();
+      if (await eraseIfDeletionRequested(account).catch(() => false)) return;
       const { email, pendingUploadCount } = account.store.getState();
       const expiredSession = { email, pendingUploadCount };
       // If this write fails, the next launch receives the same 401.
@@ -68,7 +109,7 @@ function createSession(services: SyncServices) {
 
   return {
     store,
-    api: createApiClient({ services, getToken: () => token, onUnauthorized: expireSession }),
+    api,
 
     /** Returns the URL and headers of a signed-in GET request, for `files.downloadFile`. */
     createDownloadRequest(path: string, query: Record<string, string> = {}) {
@@ -99,7 +140,9 @@ function createSession(services: SyncServices) {
         if (token) throw new Error('signIn was called while an account is signed in');
         const credentials = { accountId: await enrollDevice(services, newToken), token: newToken };
         await writeSession(credentials);
-        if (retainCount > 0) await startAccount(credentials);
+        if (retainCount === 0) return;
+        await startAccount(credentials);
+        if (account) await settleDeletionRequest(account).catch(noop);
       });
     },
 
@@ -115,18 +158,25 @@ function createSession(services: SyncServices) {
       });
     },
 
-    /** Removes the account from this phone, once the server has deleted it. */
-    eraseAccount() {
-      return mutex.runExclusive(async () => {
-        if (!account) return;
-        await stopAccount();
-        try {
-          await account.eraseData();
-          await secureStore.removeItem(getDeviceIdKey(account.store.getState().accountId));
-          await secureStore.removeItem(SESSION_KEY);
-        } finally {
-          store.setState({ status: 'signedOut', expiredSession: undefined });
-        }
+    /** Deletes the account on the server and then on this phone. Rejects if it has no answer. */
+    deleteAccount(code: string) {
+      return mutex.runExclusive(async (): Promise<DeletionResult> => {
+        if (!account) throw new Error('deleteAccount was called while no account is open');
+        const { accountId, email } = account.store.getState();
+        const isRetry = (await deletion.readRequest()).accountId === accountId;
+        await deletion.writeRequest({ accountId, email });
+        const { ok, status } = (await api.DELETE('/me', { body: { code } })).response;
+        if (ok)
+          return eraseAccount(account).then(
+            () => 'done',
+            () => 'notErased',
+          );
+
+        // A 401 to a retry can mean that the earlier request deleted the account.
+        if (status < 500 && !(status === 401 && isRetry)) await deletion.removeRequest();
+        if (status === 400) return 'invalidCode';
+        if (status === 429) return 'tooManyAttempts';
+        throw new Error(`DELETE /me returned status ${status}`);
       });
     },
   };

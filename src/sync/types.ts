@@ -74,6 +74,9 @@ export type Account = {
   syncNow(): Promise<void>;
 };
 
+/** With `notErased`, the server deleted the account and the phone could not erase its copy. */
+export type DeletionResult = 'done' | 'notErased' | 'invalidCode' | 'tooManyAttempts';
+
 export type SessionState = {
   status: 'loading' | 'signedOut' | 'signedIn';
   /** Set after a 401, until the next sign-in. The account's data is still on the phone. */

@@ -9,7 +9,7 @@ import { CODE_LENGTH, CodeInput } from '@/components/CodeInput';
 import { Row } from '@/components/Row';
 import { useAccountState } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
-import { useApi, useSession } from '@/contexts/session';
+import { useSession } from '@/contexts/session';
 import { useCodeRequest } from '../sign-in/use-sign-in';
 import { PendingUploadsBanner } from './PendingUploadsBanner';
 import { SettingsPage } from './SettingsPage';
@@ -18,18 +18,12 @@ import { SettingsPage } from './SettingsPage';
 function useAccountDeletion() {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const { eraseAccount } = useSession();
-  const api = useApi();
+  const { deleteAccount } = useSession();
   return useMutation({
     async mutationFn(code: string): Promise<'invalidCode' | 'tooManyAttempts' | undefined> {
-      const { response } = await api.DELETE('/me', { body: { code } });
-      if (response.status === 400) return 'invalidCode';
-      if (response.status === 429) return 'tooManyAttempts';
-      if (!response.ok) throw new Error(`DELETE /me returned status ${response.status}`);
-      await eraseAccount().then(
-        () => dialogs.showToast(t('settings.deleteAccount.done')),
-        () => dialogs.showToast(t('settings.deleteAccount.notErased')),
-      );
+      const result = await deleteAccount(code);
+      if (result === 'invalidCode' || result === 'tooManyAttempts') return result;
+      dialogs.showToast(t(`settings.deleteAccount.${result}`));
     },
   });
 }
