@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { VStack } from './Stack';
 import { Text } from './Text';
+import { useHasLargeText } from './use-large-text';
 
 type Props = {
   icon?: IconName;
@@ -18,9 +19,11 @@ type Props = {
 
 /** An empty or failed state, centred in the available space, that says what to do next. */
 export function EmptyState({ icon, illustration, title, message, action }: Props) {
+  const hasLargeText = useHasLargeText();
+  const picture = icon ? <IconCircle name={icon} size={72} /> : illustration;
   return (
     <VStack gap={spacing.margin} style={styles.center}>
-      {icon ? <IconCircle name={icon} size={72} /> : illustration}
+      {!hasLargeText && picture}
       <VStack gap={spacing.sm}>
         <Text variant="title" isCentered>
           {title}

@@ -10,10 +10,13 @@ export function Icon({
   name,
   size = 22,
   color = 'text',
+  isFixedSize,
 }: {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** By default an icon grows with the text beside it. */
+  isFixedSize?: boolean;
 }) {
   const colors = useColors();
   return (
@@ -21,7 +24,7 @@ export function Icon({
       name={name}
       size={size}
       color={colors[color]}
-      allowFontScaling
+      allowFontScaling={!isFixedSize}
       maxFontSizeMultiplier={maxFontScale.title}
       aria-hidden
     />
@@ -41,7 +44,7 @@ export function IconCircle({ name, size = 44 }: { name: IconName; size?: number 
         justifyContent: 'center',
       }}
     >
-      <Icon name={name} size={size * 0.48} />
+      <Icon name={name} size={size * 0.48} isFixedSize />
     </View>
   );
 }

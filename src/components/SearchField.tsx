@@ -6,6 +6,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { HStack } from './Stack';
 import { TextInput } from './TextInput';
+import { useHasLargeText } from './use-large-text';
 
 type Props = {
   value: string;
@@ -17,11 +18,13 @@ type Props = {
 export function SearchField(props: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
     <HStack style={[styles.field, { backgroundColor: colors.surface }]}>
       <Icon name="search" size={20} color="textSecondary" />
       <TextInput
         {...props}
+        placeholder={hasLargeText ? t('common.search') : props.placeholder}
         role="searchbox"
         aria-label={props.placeholder}
         returnKeyType="search"

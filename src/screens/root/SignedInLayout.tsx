@@ -1,12 +1,17 @@
 import { Stack } from 'expo-router';
-import { useNeedsProfile } from './use-needs-profile';
+import { useDeferredValue } from 'react';
+import { useAccountState } from '@/contexts/account';
 
 export function SignedInLayout() {
-  const needsProfile = useNeedsProfile();
+  // Until the first download ends, a missing carrier may still be on the server.
+  const lacksCarrier = useAccountState((state) => !state.fleet.carrier && !state.isRestoring);
+  // The tabs are this stack's anchor, whose guard must be true on the first render.
+  const needsProfile = useDeferredValue(lacksCarrier, false);
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      {/* An anchor cannot be guarded, so TabsLayout redirects to the profile setup. */}
-      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={!needsProfile} redirectTo="profile-setup">
+        <Stack.Screen name="(tabs)" />
+      </Stack.Protected>
       <Stack.Protected guard={needsProfile} redirectTo="(tabs)">
         <Stack.Screen name="profile-setup" />
       </Stack.Protected>

@@ -89,7 +89,7 @@ function useSwipeAction(
       label: t('common.delete'),
       icon: 'trash-outline',
       tone: 'error',
-      onPress: deleteDraft,
+      onPress: () => void deleteDraft(),
     };
   return {
     label: t('shipments.actions.duplicate'),

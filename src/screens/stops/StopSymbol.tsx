@@ -36,7 +36,7 @@ export function StopSymbol({
           P
         </Text>
       ) : (
-        <Icon name={ICONS[kind]} size={19} color={content} />
+        <Icon isFixedSize name={ICONS[kind]} size={19} color={content} />
       )}
     </View>
   );
