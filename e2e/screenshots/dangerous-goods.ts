@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createCargoDraft, createChosenLine, createImportedTable } from '@dev/adr-fixtures';
+import { samples } from '@dev/samples';
 import { expect, test as baseTest } from '../support';
 
 type OpenCargoStep = (...parameters: Parameters<typeof createCargoDraft>) => Promise<void>;
@@ -69,7 +70,10 @@ test('international tank', async ({ capture, openCargoStep }) => {
     packages: '1',
     adr,
   });
-  await openCargoStep([line], { scope: 'international' });
+  await openCargoStep([line], {
+    scope: 'international',
+    destination: samples.international.destination,
+  });
   await capture('international-tank', FULL_HEIGHT);
 });
 

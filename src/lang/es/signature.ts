@@ -17,7 +17,7 @@ export const signature: typeof english = {
   signedAt: 'Firmado {{time}}',
   notSigned: 'Sin firmar',
   signerName: 'Quién firma',
-  signerNamePlaceholder: 'Nombre y apellidos',
+  signerNamePlaceholder: 'Nombre',
   nameRequired: 'Falta el nombre',
   canvas: 'Recuadro de firma',
   signHere: 'Firma aquí con el dedo',

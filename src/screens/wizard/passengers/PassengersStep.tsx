@@ -100,6 +100,7 @@ export function PassengersStep({ section, suggestions }: StepProps) {
         <TextField
           {...bindText('specialPermitNumber')}
           label={t('wizard.passengers.permit')}
+          placeholder={t('common.optional')}
           hint={t('wizard.passengers.permitHint')}
           autoCapitalize="characters"
           autoFocus={draft.specialPermitNumber === ''}
