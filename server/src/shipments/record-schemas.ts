@@ -9,12 +9,18 @@ import {
   createEnum,
   createObject,
 } from '../schemas.ts';
+import { PACKAGING_TYPES } from '../shared-domain/goods.ts';
+import {
+  MAX_COMPANIONS,
+  MAX_GOODS_LINES,
+  MAX_HAZARD_LABELS,
+  MAX_QUANTITY,
+  MAX_SIGNATURE_PATH_LENGTH,
+} from '../shared-domain/limits.ts';
 
-const MAX_GOODS_LINES = 200;
-const MAX_COMPANIONS = 8;
 export const MAX_EVENTS = 100;
 
-const PositiveNumber = Type.Number({ exclusiveMinimum: 0, maximum: 1e9 });
+const PositiveNumber = Type.Number({ exclusiveMinimum: 0, maximum: MAX_QUANTITY });
 export const PdfKey = Type.String({ pattern: '^[0-9a-f]{64}$' });
 export const VERIFY_TOKEN_PATTERN = /^[A-Za-z0-9_-]{22}$/;
 const VerifyToken = Type.String({ pattern: VERIFY_TOKEN_PATTERN.source });
@@ -38,7 +44,11 @@ const Signature = createObject({
   role: createEnum(['sender', 'driver', 'recipient']),
   signerName: RequiredText,
   /** Path data in a 600 × 200 view box. */
-  svgPath: Type.String({ minLength: 1, maxLength: 30_000, pattern: '^[MLQCmlqc0-9 .,-]+$' }),
+  svgPath: Type.String({
+    minLength: 1,
+    maxLength: MAX_SIGNATURE_PATH_LENGTH,
+    pattern: '^[MLQCmlqc0-9 .,-]+$',
+  }),
   signedAt: DateTime,
   onBehalfOfReason: Type.Optional(RequiredText),
 });
@@ -47,28 +57,13 @@ const Scope = createEnum(['national', 'international']);
 const Payer = createEnum(['contractualShipper', 'sender', 'recipient']);
 const QuantityUnit = createEnum(['l', 'm3', 'units']);
 const PackingGroup = createEnum(['I', 'II', 'III']);
-const PackagingType = createEnum([
-  'pallet',
-  'box',
-  'sack',
-  'bigBag',
-  'drum',
-  'jerrican',
-  'ibc',
-  'cylinder',
-  'coil',
-  'bundle',
-  'container',
-  'tank',
-  'bulk',
-  'unpackaged',
-]);
+const PackagingType = createEnum(PACKAGING_TYPES);
 
 /** The ADR values of a goods line besides its UN number, class, packing group and name. */
 const AdrDetails = createObject({
   englishName: Text,
   classificationCode: Text,
-  labels: Type.Array(RequiredText, { maxItems: 4 }),
+  labels: Type.Array(RequiredText, { maxItems: MAX_HAZARD_LABELS }),
   tunnelCode: Text,
   transportCategory: Text,
   specialProvision640: Text,
@@ -82,7 +77,7 @@ const AdrDetails = createObject({
 
 const GoodsLine = createObject({
   description: RequiredText,
-  packages: Type.Integer({ minimum: 1, maximum: 1e9 }),
+  packages: Type.Integer({ minimum: 1, maximum: MAX_QUANTITY }),
   packagingType: PackagingType,
   marks: Type.Optional(RequiredText),
   /** Absent only when adr.isEmptyUncleaned is true. */
