@@ -12,7 +12,7 @@ export default async function exportPreview() {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'arriero-preview-'));
   console.log('Bundling the preview');
   const options = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
-  runQuietly(process.execPath, [EXPO_CLI_PATH, 'export', 'dev/preview', ...options]);
+  runQuietly(process.execPath, [EXPO_CLI_PATH, 'export', ...options, 'dev/preview']);
   process.env.PREVIEW_DIRECTORY = outputDirectory;
   return () => rm(outputDirectory, { recursive: true });
 }
