@@ -71,7 +71,7 @@ test('law 4.5: the packages and the quantity in litres are printed', async () =>
 
 test('law 4.6: only an international document adds the English line', async () => {
   expect(await renderWaybillText({ ...international, goods: tanker.goods })).toContain(
-    'UN 1203 GASOLINA, 3, II, (D/E) UN 1203 MOTOR SPIRIT, 3, II, (D/E)',
+    'UN 1203 GASOLINA, 3, II, (D/E), Grado de llenado 92 % UN 1203 MOTOR SPIRIT, 3, II, (D/E)',
   );
   expect(await renderWaybillText(tanker)).not.toContain('MOTOR SPIRIT');
 });
