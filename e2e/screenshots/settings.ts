@@ -22,7 +22,10 @@ test('tab and help pages', async ({ app, page, t, variant, capture }) => {
     if (name === 'faq')
       await page.getByRole('button', { expanded: false, name: /\?/ }).first().click();
     await capture(name, FULL);
-    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    const isModal = name === 'terms' || name === 'privacy';
+    await page
+      .getByRole('button', { name: t(isModal ? 'common.close' : 'common.back'), exact: true })
+      .click();
   }
 
   await page.getByRole('button', { name: t('settings.theme.title') }).click();

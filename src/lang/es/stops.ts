@@ -23,7 +23,7 @@ export const stops: typeof english = {
   },
   secure: 'Vigilado',
   truckEntrance: 'Entrada de camiones',
-  secureWithEntrance: 'Vigilado · entrada de camiones',
+  secureWithEntrance: 'Vigilado · acceso camión',
   entranceUnknown: 'Entrada sin localizar',
   security: {
     certified: 'Certificado',

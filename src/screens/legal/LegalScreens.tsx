@@ -12,7 +12,7 @@ import { SettingsPage } from '../settings/SettingsPage';
 function Article({ page }: { page: 'terms' | 'privacy' }) {
   const { t } = useTranslation();
   return (
-    <SettingsPage title={t(`legal.${page}.title`)}>
+    <SettingsPage isModal title={t(`legal.${page}.title`)}>
       {t(`legal.${page}.sections`, { returnObjects: true }).map(({ heading, text }) => (
         <VStack key={heading} gap={spacing.xs} style={{ paddingTop: spacing.sm }}>
           <Text role="heading" variant="heading">

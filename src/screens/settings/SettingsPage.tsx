@@ -5,12 +5,18 @@ import { VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
-type Props = { title: string; message?: string; footer?: ReactNode; children: ReactNode };
+type Props = {
+  title: string;
+  isModal?: boolean;
+  message?: string;
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
-export function SettingsPage({ title, message, footer, children }: Props) {
+export function SettingsPage({ title, isModal, message, footer, children }: Props) {
   return (
     <Screen>
-      <ScreenHeader leading="back" />
+      <ScreenHeader leading={isModal ? 'close' : 'back'} />
       <FormScrollView>
         <VStack gap={spacing.sm}>
           <Text variant="largeTitle">{title}</Text>

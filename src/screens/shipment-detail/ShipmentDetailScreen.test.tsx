@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
 import { samples } from '@dev/samples';
 import { advanceTime, pickDate, renderApp, type TestApp } from '@dev/testing';
 import { fillField, pressButton, signOnPad } from '@dev/testing/wizard';
 import type { IssuedShipment } from '@/domain/types';
+import type { SheetProps } from '@/services';
 
 const { national } = samples;
 
@@ -38,6 +40,32 @@ describe('QR codes', () => {
   test('an international shipment shows the verification code first', async () => {
     await openShipment(samples.international);
     expect(screen.getByLabelText('QR code: Verification page')).toBeOnTheScreen();
+  });
+});
+
+describe('the actions sheet', () => {
+  const DISMISSAL_MS = 60_000;
+
+  /** Keeps its content until a closing animation has ended, as the native sheets do. */
+  function AnimatedSheet({ isOpen, children }: SheetProps) {
+    const [isMounted, setIsMounted] = useState(isOpen);
+    if (isOpen && !isMounted) setIsMounted(true);
+    useEffect(() => {
+      if (isOpen) return;
+      const timer = setTimeout(() => setIsMounted(false), DISMISSAL_MS);
+      return () => clearTimeout(timer);
+    }, [isOpen]);
+    return isMounted ? children : null;
+  }
+
+  test('navigates only after it has left the screen', async () => {
+    const initialUrl = `/shipment/${national.id}`;
+    const views = { Sheet: AnimatedSheet };
+    const app = await renderApp({ shipments: [national], initialUrl, views });
+    await chooseAction('Show for inspection');
+    expect(app.getPathname()).toBe(initialUrl);
+    await advanceTime(DISMISSAL_MS);
+    expect(app.getPathname()).toBe(`/inspection/${national.id}`);
   });
 });
 

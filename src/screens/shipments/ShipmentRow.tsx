@@ -25,6 +25,7 @@ import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 import { useFadeOut, type FadeOut } from './use-fade-out';
 
 const MAX_UN_PANELS = 2;
+const MAX_TITLE_LENGTH_BESIDE_BADGE = 44;
 
 type Props = { summary: ShipmentSummary; quotaCount?: number };
 
@@ -110,6 +111,11 @@ function RowContent({ summary, quotaCount }: Props) {
   const { originTown, destinationTown, totalWeightKg, unNumbers } = summary;
   const plate = summary.vehiclePlate ?? draftPlate;
 
+  const title =
+    originTown || destinationTown
+      ? formatRoute(originTown, destinationTown)
+      : t('shipments.list.untitledDraft');
+  const isTitleStacked = hasLargeText || title.length > MAX_TITLE_LENGTH_BESIDE_BADGE;
   const description =
     summary.status === 'draft'
       ? t('shipments.list.draftProgress', {
@@ -128,11 +134,9 @@ function RowContent({ summary, quotaCount }: Props) {
 
   return (
     <>
-      <View style={hasLargeText ? styles.titleColumn : styles.titleRow}>
+      <View style={isTitleStacked ? styles.titleColumn : styles.titleRow}>
         <Text variant="bodyStrong" style={styles.title}>
-          {originTown || destinationTown
-            ? formatRoute(originTown, destinationTown)
-            : t('shipments.list.untitledDraft')}
+          {title}
         </Text>
         <StatusBadge status={summary.status} />
       </View>

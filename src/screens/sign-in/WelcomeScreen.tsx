@@ -14,7 +14,10 @@ import { FREE_SHIPMENT_COUNT } from '@/domain/quota';
 import { spacing } from '@/theme';
 import { usePasskeySignIn } from './use-sign-in';
 
-const MIN_HEIGHT_WITH_ILLUSTRATION = 720;
+/** The heights of everything else, at the default text size. The illustration gets the rest. */
+const CONTENT_HEIGHTS = { plain: 530, withBanner: 700 };
+const MIN_ILLUSTRATION_HEIGHT = 90;
+const MAX_ILLUSTRATION_HEIGHT = 220;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -23,6 +26,8 @@ export function WelcomeScreen() {
   const passkeySignIn = usePasskeySignIn();
   const { height, fontScale } = useWindowDimensions();
   const { failure } = passkeySignIn;
+  const contentHeight = CONTENT_HEIGHTS[expiredSession || failure ? 'withBanner' : 'plain'];
+  const illustrationHeight = Math.min(MAX_ILLUSTRATION_HEIGHT, height - contentHeight * fontScale);
   return (
     <Screen>
       <FormScrollView>
@@ -45,8 +50,8 @@ export function WelcomeScreen() {
           />
         )}
         <View style={styles.illustration}>
-          {height / fontScale >= MIN_HEIGHT_WITH_ILLUSTRATION && (
-            <DocumentIllustration height={height * (expiredSession || failure ? 0.17 : 0.26)} />
+          {illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
+            <DocumentIllustration height={illustrationHeight} />
           )}
         </View>
         <VStack gap={spacing.sm}>
