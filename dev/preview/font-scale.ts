@@ -24,10 +24,10 @@ function getMaxScale(element: Element): number {
 
 /** Imitates a phone's text size setting. A Text keeps the size with which it was mounted. */
 export function emulateFontScale(fontScale: number): void {
-  Dimensions.get('window').fontScale = fontScale;
-  Dimensions.addEventListener('change', ({ window }) => {
-    window.fontScale = fontScale;
-  });
+  // Each resize resets it to 1.
+  const setFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  setFontScale();
+  Dimensions.addEventListener('change', setFontScale);
 
   const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {
