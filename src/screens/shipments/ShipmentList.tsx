@@ -1,6 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '@/components/Card';
@@ -38,6 +38,14 @@ export function ShipmentList({ query, status, bottomInset, onClearFilters }: Pro
     [summaries, freeUsedCount],
   );
 
+  const list = useRef<FlashListRef<ShipmentSummary>>(null);
+  useEffect(() => list.current?.scrollToTop(), [status, deferredQuery]);
+  // A shipment just saved on this phone comes into view. Another phone's does not move the list.
+  const unsyncedNewestId = summaries[0]?.syncState === 'synced' ? undefined : summaries[0]?.id;
+  useEffect(() => {
+    if (unsyncedNewestId) list.current?.scrollToTop();
+  }, [unsyncedNewestId]);
+
   // A row draws its day's title, so that only visible rows need a time zone conversion.
   function renderRow({ item, index }: ListRenderItemInfo<ShipmentSummary>) {
     const day = getCalendarDate(item.listedAt, timeZone);
@@ -65,6 +73,7 @@ export function ShipmentList({ query, status, bottomInset, onClearFilters }: Pro
   );
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={(summary) => summary.id}
       getItemType={(summary) => summary.status}

@@ -38,26 +38,29 @@ export const ShipmentRow = memo(function ShipmentRow({ summary, quotaCount }: Pr
   const swipeAction = useSwipeAction(summary, fadeOutBefore);
   return (
     <SwipeableRow rowId={id} action={swipeAction}>
-      <Animated.View style={[styles.card, fadeStyle, { backgroundColor: colors.surface }]}>
-        <Touchable
-          onPress={() => router.push(status === 'draft' ? `/wizard/${id}` : `/shipment/${id}`)}
-          accessibilityActions={[{ name: 'swipeAction', label: swipeAction.label }]}
-          onAccessibilityAction={swipeAction.onPress}
-          style={styles.summary}
-        >
-          <RowContent summary={summary} quotaCount={quotaCount} />
-        </Touchable>
-        {status === 'issued' && (
-          <Button
-            variant="inset"
-            isCompact
-            icon="qr-code"
-            label={t('shipments.actions.inspect')}
-            onPress={() => router.push(`/inspection/${id}`)}
-            style={styles.inspectButton}
-          />
-        )}
-      </Animated.View>
+      {(isSwiped) => (
+        <Animated.View style={[styles.card, fadeStyle, { backgroundColor: colors.surface }]}>
+          <Touchable
+            disabled={isSwiped}
+            onPress={() => router.push(status === 'draft' ? `/wizard/${id}` : `/shipment/${id}`)}
+            accessibilityActions={[{ name: 'swipeAction', label: swipeAction.label }]}
+            onAccessibilityAction={swipeAction.onPress}
+            style={styles.summary}
+          >
+            <RowContent summary={summary} quotaCount={quotaCount} />
+          </Touchable>
+          {status === 'issued' && (
+            <Button
+              variant="inset"
+              isCompact
+              icon="qr-code"
+              label={t('shipments.actions.inspect')}
+              onPress={() => router.push(`/inspection/${id}`)}
+              style={styles.inspectButton}
+            />
+          )}
+        </Animated.View>
+      )}
     </SwipeableRow>
   );
 });

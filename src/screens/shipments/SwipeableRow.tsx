@@ -10,7 +10,7 @@ import { maxFontScale, radius, spacing, type Tone } from '@/theme';
 
 export type SwipeAction = { label: string; icon: IconName; tone: Tone; onPress(): void };
 
-type Props = { rowId: string; action: SwipeAction; children: ReactNode };
+type Props = { rowId: string; action: SwipeAction; children(isSwiped: boolean): ReactNode };
 
 /** Reveals `action` on a swipe to the left. */
 export function SwipeableRow({ rowId, action, children }: Props) {
@@ -26,7 +26,9 @@ export function SwipeableRow({ rowId, action, children }: Props) {
   }, [rowId]);
 
   function runAction() {
-    swipeable.current?.close();
+    // Not `close`, whose animation would stop when the action covers this screen.
+    swipeable.current?.reset();
+    setIsOpen(false);
     action.onPress();
   }
 
@@ -55,7 +57,7 @@ export function SwipeableRow({ rowId, action, children }: Props) {
       onSwipeableClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isOpen)}
     </Swipeable>
   );
 }
