@@ -12,6 +12,7 @@ import { Icon } from '../Icon';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useHasLargeText } from '../use-large-text';
 import { inkProps } from './SignatureCanvas';
 
 type Props = {
@@ -30,10 +31,12 @@ export function SignatureCard({ role, signerName, signature, onSign, isSecondary
   const { t } = useTranslation();
   const colors = useColors();
   const timeZone = useServices().clock.getTimeZone();
+  const hasLargeText = useHasLargeText();
   const name = signature?.signerName ?? signerName;
   const actionColor = isSecondary ? 'text' : 'background';
   const style = [
     styles.card,
+    !hasLargeText && styles.row,
     signature
       ? { backgroundColor: colors.surface, borderColor: colors.surface }
       : [styles.unsigned, { borderColor: colors.border }],
@@ -41,7 +44,7 @@ export function SignatureCard({ role, signerName, signature, onSign, isSecondary
 
   const content = (
     <>
-      <VStack gap={2} style={styles.texts}>
+      <VStack gap={2} style={!hasLargeText && styles.texts}>
         <Text variant="label" color="textSecondary">
           {t(`signature.roles.${role}`)}
         </Text>
@@ -64,7 +67,7 @@ export function SignatureCard({ role, signerName, signature, onSign, isSecondary
         )}
       </VStack>
       {signature && (
-        <View style={styles.paper}>
+        <View style={[styles.paper, !hasLargeText && styles.paperBesideText]}>
           <Svg
             width="100%"
             height="100%"
@@ -101,23 +104,27 @@ export function SignatureCard({ role, signerName, signature, onSign, isSecondary
 const styles = StyleSheet.create({
   card: {
     minHeight: 88,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radius.card,
     borderWidth: 2,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   unsigned: { borderStyle: 'dashed' },
   texts: { flex: 1 },
   badge: { paddingTop: spacing.xs },
   paper: {
-    width: '44%',
     height: 68,
     padding: spacing.sm,
     borderRadius: radius.inset,
     backgroundColor: fixedColors.paper,
   },
-  action: { minHeight: sizes.touchTarget, paddingHorizontal: 18, borderRadius: radius.pill },
+  paperBesideText: { width: '44%' },
+  action: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 18,
+    borderRadius: radius.pill,
+  },
 });
