@@ -1,4 +1,4 @@
-import { launchSignedInApp, runPendingTasks } from '@dev/sync-testing/app';
+import { launchSignedInApp, runPendingTasks } from '@dev/testing/session';
 import { createTestDraft, createTestId } from '@dev/sync-testing/records';
 import { installFakeTimers } from '@dev/testing/fake-timers';
 

@@ -1,5 +1,5 @@
 import { createMemoryServices } from '@dev/memory-services';
-import { launchApp, launchSignedInApp, runPendingTasks } from '@dev/sync-testing/app';
+import { launchApp, launchSignedInApp, runPendingTasks } from '@dev/testing/session';
 import { installFakeTimers } from '@dev/testing/fake-timers';
 import { runBackgroundSync } from './background';
 

@@ -2,7 +2,7 @@ import { getSession } from '@/sync/session';
 import { createFaultInjector } from '../faults';
 import { createMemoryServer } from '../memory-server';
 import { createMemoryServices } from '../memory-services';
-import { createContent } from './records';
+import { createContent } from '../sync-testing/records';
 
 export const runPendingTasks = () => jest.advanceTimersByTimeAsync(0);
 
