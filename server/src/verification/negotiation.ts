@@ -10,6 +10,8 @@ const LANGUAGES_OF_SPAIN = ['es', 'ca', 'gl', 'eu'];
 export function getLanguage(request: PublicRequest): Language {
   const { lang } = request.query;
   if (lang === 'es' || lang === 'en') return lang;
+  // The usual header starts with Spanish at full weight, and needs no parsing.
+  if (/^es(-\w+)?(,|$)/.test(request.headers['accept-language'] ?? '')) return 'es';
   const preferred = new Negotiator(request).language([...LANGUAGES_OF_SPAIN, 'en']);
   return preferred && preferred !== 'en' ? 'es' : 'en';
 }

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
@@ -35,14 +34,6 @@ function sendFailure(request: PublicRequest, reply: FastifyReply, statusCode: 40
   if (prefersJson(request)) return reply.type(JSON_TYPE).send(FAILURE_BODIES[statusCode]);
   const failure: LookupFailure = statusCode === 410 ? 'expired' : 'notFound';
   return reply.type(HTML_TYPE).send(renderFailurePage(failure, getLanguage(request)));
-}
-
-function sendWithEtag(reply: FastifyReply, contentType: string, body: string) {
-  const bytes = Buffer.from(body);
-  const etag = `"${hash('sha1', bytes, 'base64url')}"`;
-  reply.header('etag', etag);
-  if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
-  return reply.type(contentType).send(bytes);
 }
 
 function sendPdf(reply: FastifyReply, fileName: string, content: Buffer | null) {
@@ -90,11 +81,10 @@ export const verificationRoutes: FastifyPluginAsyncTypebox = async (app) => {
     if (document.isExpired) return sendFailure(request, reply, 410);
     if (prefersJson(request)) {
       const { number, status, versions } = document.summary;
-      const json = JSON.stringify({ number, status, version: versions.length });
-      return sendWithEtag(reply, JSON_TYPE, json);
+      return reply.type(JSON_TYPE).send({ number, status, version: versions.length });
     }
     const page = renderDocumentPage(document.summary, token, getLanguage(request));
-    return sendWithEtag(reply, HTML_TYPE, page);
+    return reply.type(HTML_TYPE).send(page);
   });
 
   const font = await readFile(new URL(import.meta.resolve(FONT_MODULE)));
