@@ -6,6 +6,7 @@ import { FieldError } from '@/components/FieldError';
 import { HazardDiamonds } from '@/components/hazard/HazardDiamond';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/use-large-text';
 import { useLanguage } from '@/contexts/settings';
 import { changeUnNumber, listSelections, matchEntry } from '@/domain/adr/selection';
 import { getDisplayText, type AdrTable, type AdrVariant } from '@/domain/adr/table';
@@ -32,6 +33,7 @@ export function AdrEntry({ table, variants, onChooseEntry, ...lineProps }: Props
   const { t } = useTranslation();
   const language = useLanguage();
   const formatFacts = useVariantFacts();
+  const hasLargeText = useHasLargeText();
   const selections = listSelections(variants);
   const [firstSelection] = selections;
 
@@ -106,11 +108,12 @@ export function AdrEntry({ table, variants, onChooseEntry, ...lineProps }: Props
 
   const description =
     matches.length === 1 && getDisplayText(selection.variant.description, language);
+  const diamonds = <HazardDiamonds labels={line.adr.labels} />;
   return (
     <>
       <Inset>
         <Row
-          leading={<HazardDiamonds labels={line.adr.labels} />}
+          leading={!hasLargeText && diamonds}
           title={name}
           subtitle={joinParts([
             upperFirst(description || ''),
@@ -119,6 +122,7 @@ export function AdrEntry({ table, variants, onChooseEntry, ...lineProps }: Props
           isStrong
           onPress={selections.length > 1 ? onChooseEntry : undefined}
         >
+          {hasLargeText && diamonds}
           <Text variant="label">{formatFacts(line.adr)}</Text>
         </Row>
       </Inset>

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { HazardDiamond } from '@/components/hazard/HazardDiamond';
 import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
+import { useHasLargeText } from '@/components/use-large-text';
 import { useLanguage } from '@/contexts/settings';
 import { searchEntries, type AdrSearchResult } from '@/domain/adr/search';
 import { getDisplayText, type AdrTable } from '@/domain/adr/table';
@@ -22,6 +23,8 @@ function ResultRow({ result, onPress }: { result: AdrSearchResult; onPress(): vo
   const { t } = useTranslation();
   const language = useLanguage();
   const formatFacts = useVariantFacts();
+  // Chemical names are long words, which then need the whole row.
+  const hasLargeText = useHasLargeText();
   const { unNumber, name, variants } = result;
   const [variant] = variants;
   if (!variant) return null;
@@ -38,10 +41,13 @@ function ResultRow({ result, onPress }: { result: AdrSearchResult; onPress(): vo
   };
   return (
     <Row
+      hasChevron={!hasLargeText}
       leading={
-        <View style={styles.diamond}>
-          {label && hasOneLabel ? <HazardDiamond label={label} size={DIAMOND_SIZE} /> : null}
-        </View>
+        !hasLargeText && (
+          <View style={styles.diamond}>
+            {label && hasOneLabel ? <HazardDiamond label={label} size={DIAMOND_SIZE} /> : null}
+          </View>
+        )
       }
       label={formatUnNumber(unNumber)}
       title={getDisplayText(name, language)}

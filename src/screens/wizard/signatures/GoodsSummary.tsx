@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, SwitchRow } from '@/components/Row';
 import { HStack } from '@/components/Stack';
+import { useHasLargeText } from '@/components/use-large-text';
 import { useColors, useLanguage } from '@/contexts/settings';
 import { hasDangerousGoods } from '@/domain/adr/draft';
 import { formatAdrLine } from '@/domain/adr/line';
@@ -26,6 +27,7 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
   const language = useLanguage();
   const colors = useColors();
   const { formatPackages } = useGoodsSummary();
+  const hasLargeText = useHasLargeText();
   const line = section.values;
   const { bindText } = useFields(section);
   const amountBinding = useFields(getSubsection(section, 'otherQuantity')).bindText('amount');
@@ -35,7 +37,7 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
   const goods = toGoodsLine(line, scope, language);
   const fieldProps = {
     returnKeyType: 'done' as const,
-    style: [styles.field, { backgroundColor: colors.background }],
+    style: [styles.field, hasLargeText && styles.fullWidth, { backgroundColor: colors.background }],
   };
 
   const isDangerousTank = hasDangerousGoods([line]) && line.packagingType === 'tank';
@@ -93,5 +95,6 @@ export function GoodsSummary({ section, scope, onEdit }: Props) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'stretch', paddingBottom: spacing.md },
+  fullWidth: { flexBasis: '100%' },
   field: { flexGrow: 1, flexBasis: 98, borderRadius: radius.inset, paddingHorizontal: 10 },
 });
