@@ -42,6 +42,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: config.logLevel, serializers: logSerializers, stream: options.logStream },
     logController: new FailureLogController(),
+    // Only failures are logged, so a child logger for each request would be wasted work.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,

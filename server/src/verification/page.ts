@@ -1,3 +1,4 @@
+import { formatWeight } from '../shared-domain/number-format.ts';
 import { isSpanishPlate } from '../shared-domain/plates.ts';
 import type { Language } from '../schemas.ts';
 import type { PublicSummary } from '../shipments/public-summary.ts';
@@ -60,9 +61,10 @@ function renderVersion(version: PublicSummary['versions'][number], index: number
   </li>`;
 }
 
-function renderLoad(summary: PublicSummary, text: PageText): Html {
+function renderLoad(summary: PublicSummary, language: Language): Html {
+  const text = pageText[language];
   const { totalWeightKg, unNumbers, observations } = summary;
-  const weight = `${text.numberFormat.format(totalWeightKg)}\u00a0kg`;
+  const weight = formatWeight(totalWeightKg, language);
   const unPanels = unNumbers.map((number) => html`<span class="chip">UN ${number.slice(2)}</span>`);
   return html`<dl class="card">
     ${renderField(text.loadingTime, summary.loadingTime)}
@@ -95,7 +97,7 @@ export function renderDocumentPage(summary: PublicSummary, token: string, langua
       </ol>
       <a class="button" href="/deca/${token}">${icons.download}${text.download}</a>
       <h2>${text.load}</h2>
-      ${renderLoad(summary, text)}`,
+      ${renderLoad(summary, language)}`,
   });
 }
 

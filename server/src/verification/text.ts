@@ -2,7 +2,6 @@ import { shipmentLabels } from '../shipments/labels.ts';
 
 const english = {
   ...shipmentLabels.en,
-  numberFormat: new Intl.NumberFormat('en-GB'),
   registeredTitle: 'Registered document',
   cancelledTitle: 'Cancelled document',
   cancelledNotice: 'The carrier cancelled this document. It does not cover any transport.',
@@ -36,7 +35,6 @@ const english = {
 
 const spanish: typeof english = {
   ...shipmentLabels.es,
-  numberFormat: new Intl.NumberFormat('es-ES', { useGrouping: 'always' }),
   registeredTitle: 'Documento registrado',
   cancelledTitle: 'Documento anulado',
   cancelledNotice: 'El transportista ha anulado este documento. No ampara ningún transporte.',
