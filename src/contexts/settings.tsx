@@ -7,7 +7,7 @@ import { createTranslator } from '@/lang';
 import { palettes, type Colors, type ColorScheme } from '@/theme';
 import { useServices } from './services';
 
-export const SETTINGS_KEY = 'settings';
+const SETTINGS_KEY = 'settings';
 
 const settingsSchema = object({
   theme: string().oneOf(['system', 'light', 'dark']).default('system'),

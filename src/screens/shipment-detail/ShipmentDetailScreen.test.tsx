@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
 import { samples } from '@dev/samples';
 import { advanceTime, pickDate, renderApp, type TestApp } from '@dev/testing';
-import { fillField, pressButton, signOnPad } from '@dev/testing/wizard';
+import { fillField, openDraft, pressButton, signOnPad } from '@dev/testing/wizard';
 import type { IssuedShipment } from '@/domain/types';
 import type { SheetProps } from '@/services';
 
@@ -183,6 +183,13 @@ describe('cancellation', () => {
 });
 
 describe('uploads', () => {
+  test('law 1.13: an offline issue says that inspectors cannot download it yet', async () => {
+    const app = await openDraft({ signatures: national.signatures });
+    await app.setOffline(true);
+    await pressButton('Issue');
+    expect(await screen.findByText(/Inspectors can download it only once/)).toBeOnTheScreen();
+  });
+
   test('a change made offline says that the link is out of date', async () => {
     const app = await openShipment();
     await app.setOffline(true);
