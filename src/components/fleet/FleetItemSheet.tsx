@@ -5,9 +5,10 @@ import { useServices } from '@/contexts/services';
 import { getFleetItemName, type FleetItem, type FleetItemKind } from '@/domain/fleet';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { IdNumberField } from '../IdNumberField';
 import { SwitchRow } from '../Row';
 import { Sheet } from '../Sheet';
-import { TextField, type TextFieldHandle } from '../TextField';
+import type { TextFieldHandle } from '../TextField';
 import { useFormSheet } from '../use-form-sheet';
 import { FleetItemNameField } from './FleetItemNameField';
 import { SheetForm } from './SheetForm';
@@ -65,17 +66,7 @@ export function FleetItemSheet({ kind, item, onSaved, onClose }: Props) {
             autoFocus={!item}
             returnKeyType={kind === 'driver' ? undefined : 'done'}
           />
-          {kind === 'driver' && (
-            <TextField
-              {...bindField('idNumber')}
-              ref={idNumberField}
-              label={t('fleet.idNumber')}
-              placeholder={t('common.optional')}
-              autoCapitalize="characters"
-              returnKeyType="done"
-              maxLength={30}
-            />
-          )}
+          {kind === 'driver' && <IdNumberField {...bindField('idNumber')} ref={idNumberField} />}
         </Card>
         <Card>
           <SwitchRow

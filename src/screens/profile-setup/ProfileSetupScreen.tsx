@@ -9,10 +9,10 @@ import { CarrierFields } from '@/components/fleet/CarrierFields';
 import { FleetItemNameField } from '@/components/fleet/FleetItemNameField';
 import { useFleetField } from '@/components/fleet/use-fleet-field';
 import { FormScrollView, type FormScrollViewHandle } from '@/components/FormScrollView';
+import { IdNumberField } from '@/components/IdNumberField';
 import { Screen, ScreenFooter } from '@/components/Screen';
 import { VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { useConfirmDiscard } from '@/components/use-confirm-discard';
 import { useAccount } from '@/contexts/account';
 import { useServices } from '@/contexts/services';
@@ -102,15 +102,7 @@ export function ProfileSetupScreen() {
             {items.map(({ kind }) => (
               <FleetItemNameField key={kind} kind={kind} {...bindField(kind)} />
             ))}
-            {form.values.driver !== '' && (
-              <TextField
-                {...bindField('idNumber')}
-                label={t('fleet.idNumber')}
-                autoCapitalize="characters"
-                returnKeyType="done"
-                maxLength={30}
-              />
-            )}
+            {form.values.driver !== '' && <IdNumberField {...bindField('idNumber')} />}
           </Card>
         </Section>
         <Button variant="plain" label={t('fleet.setup.otherAccount')} onPress={switchAccount} />

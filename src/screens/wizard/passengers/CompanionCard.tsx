@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { HStack } from '@/components/Stack';
+import { IdNumberField } from '@/components/IdNumberField';
 import { TextField } from '@/components/TextField';
 import { findSuggestions, type Suggestions } from '@/domain/draft/suggestions';
 import type { Person } from '@/domain/types';
@@ -49,14 +50,7 @@ export function CompanionCard({ section, suggestions, onRemove }: Props) {
           }}
         />
       ))}
-      <TextField
-        {...bindText('idNumber')}
-        label={t('fleet.idNumber')}
-        placeholder={t('common.optional')}
-        autoCapitalize="characters"
-        returnKeyType="done"
-        maxLength={30}
-      />
+      <IdNumberField {...bindText('idNumber')} />
     </Card>
   );
 }
