@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -14,6 +13,7 @@ import { SignatureCard } from '@/components/signature/SignatureCard';
 import { SignaturePad } from '@/components/signature/SignaturePad';
 import { TextField } from '@/components/TextField';
 import { useAccount } from '@/contexts/account';
+import { useRecentShipments } from '@/contexts/recent-shipments';
 import { useServices } from '@/contexts/services';
 import { useLanguage } from '@/contexts/settings';
 import { getSignerNames } from '@/domain/draft/suggestions';
@@ -26,8 +26,6 @@ import {
   type DeliveryValues,
 } from '@/domain/shipment-events';
 import { joinParts } from '@/domain/text';
-
-const SIGNER_HISTORY_LIMIT = 200;
 
 export function DeliveryScreen() {
   return <ShipmentLoader content={SignedDeliveryLoader} />;
@@ -195,11 +193,6 @@ function DeliveryForm({ shipment, signedValues }: FormProps) {
 }
 
 function useSignerNames(partyName: string): string[] {
-  const account = useAccount();
-  const { data = [] } = useQuery({
-    queryKey: ['signerNames', partyName],
-    queryFn: async () =>
-      getSignerNames(await account.loadRecentShipments(SIGNER_HISTORY_LIMIT), partyName),
-  });
-  return data;
+  const shipments = useRecentShipments();
+  return useMemo(() => getSignerNames(shipments, partyName), [shipments, partyName]);
 }

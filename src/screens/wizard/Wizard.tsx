@@ -9,6 +9,7 @@ import { Screen, useGoBack } from '@/components/Screen';
 import { HStack, VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useConfirmDiscard } from '@/components/use-confirm-discard';
+import { useRecentShipments } from '@/contexts/recent-shipments';
 import { useServices } from '@/contexts/services';
 import { toReturnTrip } from '@/domain/draft/duplicate';
 import { findMissingSigner } from '@/domain/draft/signatures';
@@ -26,7 +27,6 @@ import { PassengersStep } from './passengers/PassengersStep';
 import { RouteStep } from './route/RouteStep';
 import { SignaturesStep } from './signatures/SignaturesStep';
 import { getStepName } from './step-names';
-import { useRecentShipments } from './use-recent-shipments';
 import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
 

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useAccount } from '@/contexts/account';
 import type { IssuedShipment } from '@/domain/types';
+import { useAccount } from './account';
 
 const RECENT_SHIPMENT_COUNT = 200;
 
