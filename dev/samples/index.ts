@@ -18,5 +18,3 @@ export const samples = {
   dangerousGoods: dangerousGoods as IssuedShipment,
   international: international as IssuedShipment,
 };
-
-export type SampleName = keyof typeof samples;

@@ -1,7 +1,7 @@
 import { formatPdfFileName, getPdfKey } from '../../server/src/shared-domain/documents';
 import type { DocumentKind, IssuedShipment, PrintableShipment, UnprintedEvent } from './types';
 
-export { getPdfKey, getQrUrl } from '../../server/src/shared-domain/documents';
+export { getQrUrl } from '../../server/src/shared-domain/documents';
 export { getTotalWeightKg, getUnNumbers } from '../../server/src/shared-domain/goods';
 export { getCurrentPlates } from '../../server/src/shared-domain/plates';
 export { getStatus } from '../../server/src/shared-domain/status';

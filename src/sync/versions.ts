@@ -50,7 +50,7 @@ function encodeBase64Url(bytes: Uint8Array): string {
 }
 
 /** Returns `shipment` with `event` appended, once both of its PDFs are stored. */
-export async function printVersion(
+async function printVersion(
   replica: Replica,
   shipment: IssuedShipment,
   event: UnprintedEvent,
